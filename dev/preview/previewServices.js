@@ -1,0 +1,50 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { TextInput } from 'react-native';
+
+import { deviceServices } from '../../src/services/deviceServices';
+import { createEmulatorServices } from '../emulatorServices';
+import { createFakeLinks } from '../fakes/links';
+import { createFakePrompts } from '../fakes/prompts';
+import { createFakeSharing } from '../fakes/sharing';
+import './preview.css';
+import { createIndexedDbStorage } from './storage';
+
+/**
+ * Returns the services for the browser preview, and exposes the fakes as `window.nextmost`:
+ *
+ * - `nextPrompt`: assign `{ email, outcome }` to answer the next Apple or Google prompt (see
+ *   `createFakePrompts`). An init script can assign `window.nextmost = { nextPrompt }` before load.
+ * - `openLink(url)`: delivers a `nextmost://` link to the running app.
+ * - `sharedItems`: every `{ text }` and `{ fileName, content }` shared since the page loaded.
+ */
+export function createPreviewServices() {
+  // BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
+  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+  const { openLink, ...links } = createFakeLinks();
+  const controls = { ...window.nextmost, openLink, sharedItems: [] };
+  window.nextmost = controls;
+
+  function takeNextPrompt() {
+    const { nextPrompt } = controls;
+    controls.nextPrompt = undefined;
+    return nextPrompt;
+  }
+
+  const { auth, createRemote } = createEmulatorServices({
+    host: window.location.hostname,
+    previewPort: window.location.port,
+    prompts: createFakePrompts(takeNextPrompt),
+    persistence: browserLocalPersistence,
+    checkIsOnline: deviceServices.connectivity.checkIsOnline,
+  });
+
+  return {
+    ...deviceServices,
+    auth,
+    createRemote,
+    storage: createIndexedDbStorage(),
+    sharing: createFakeSharing((item) => controls.sharedItems.push(item)),
+    links,
+  };
+}
