@@ -1,0 +1,77 @@
+import { deburr } from 'es-toolkit/string';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+const NON_ASCII = /[^ -~]/;
+// Hebrew and Arabic vowel marks, the soft hyphen, zero-width and direction marks, emoji selectors.
+const IGNORED_CHARACTERS = /[\u05B0-\u05BC\u064B-\u0652\uFE0E\uFE0F]|[\u00AD\u200B\u200E\u200F]/g;
+
+/** Folds case, accents and typographic quotes. Marks that change a letter, as in かぎ, remain. */
+export function normalizeSearchText(text) {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return deburr(text.normalize('NFKD').toLowerCase())
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/ς/g, 'σ')
+    .normalize('NFC');
+}
+
+export function getSearchTerms(query) {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
+/** True if `text` contains every word of `query`, in any order. */
+export function matchesSearchQuery(text, query) {
+  return createTaskSearch([{ text }])(query).length === 1;
+}
+
+// `normalize` is slow on Android. Rows are immutable, so each is normalized once.
+const searchTextByTask = new WeakMap();
+
+function getSearchText(task) {
+  if (!searchTextByTask.has(task)) searchTextByTask.set(task, normalizeSearchText(task.text));
+  return searchTextByTask.get(task);
+}
+
+/** Returns a function from a query to the matching `tasks`, in their given order. */
+export function createTaskSearch(tasks) {
+  const entries = tasks.map((task) => ({ task, searchText: getSearchText(task) }));
+  return (query) =>
+    getSearchTerms(query)
+      .reduce(
+        (matches, term) => matches.filter((entry) => entry.searchText.includes(term)),
+        entries,
+      )
+      .map((entry) => entry.task);
+}
+
+/** Splits `text` into `[{ text, isMatch }]` runs of whole graphemes, for highlighting `query`. */
+export function splitByMatches(text, query) {
+  const terms = getSearchTerms(query);
+  if (terms.length === 0) return [{ text, isMatch: false }];
+
+  const graphemes = [...splitGraphemes(text)];
+  const normalizedGraphemes = graphemes.map(normalizeSearchText);
+  const searchText = normalizedGraphemes.join('');
+  const graphemeIndexByOffset = normalizedGraphemes.flatMap((normalizedGrapheme, index) =>
+    Array(normalizedGrapheme.length).fill(index),
+  );
+
+  const matchedIndexes = new Set();
+  for (const term of terms) {
+    let offset = searchText.indexOf(term);
+    while (offset !== -1) {
+      const endOffset = offset + term.length;
+      graphemeIndexByOffset.slice(offset, endOffset).forEach((index) => matchedIndexes.add(index));
+      offset = searchText.indexOf(term, endOffset);
+    }
+  }
+
+  const runs = [];
+  graphemes.forEach((grapheme, index) => {
+    const isMatch = matchedIndexes.has(index);
+    if (runs.at(-1)?.isMatch === isMatch) runs.at(-1).text += grapheme;
+    else runs.push({ text: grapheme, isMatch });
+  });
+  return runs;
+}
