@@ -7,11 +7,15 @@ async function checkIsOnline() {
 
 /** Calls `listener(isOnline)` on a change only: the system also reports signal and route changes. */
 function subscribe(listener) {
-  let latestState = checkIsOnline();
+  let isOnline;
+  const initialCheck = checkIsOnline().then((initialState) => {
+    isOnline = initialState;
+  });
   const subscription = addNetworkStateListener(async ({ isConnected }) => {
-    const previousState = latestState;
-    latestState = Promise.resolve(isConnected);
-    if ((await previousState) !== isConnected) listener(isConnected);
+    await initialCheck;
+    if (isConnected === isOnline) return;
+    isOnline = isConnected;
+    listener(isOnline);
   });
   return () => subscription.remove();
 }

@@ -9,9 +9,8 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { TABLES } from '../../helpers/rows';
 import { toRow } from './rows';
-
-const TABLES = ['lists', 'tasks'];
 
 // The SDK logs every failed connection attempt, and being offline is a normal state.
 setLogLevel('silent');
