@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { version } = require('../package.json');
 
 module.exports = {
@@ -8,5 +10,6 @@ module.exports = {
   icon: '../assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { supportsTablet: true },
-  web: { favicon: '../assets/logo.png' },
+  // Expo resolves a relative favicon path from the working directory, not from this file.
+  web: { favicon: path.join(__dirname, '../assets/logo.png') },
 };
