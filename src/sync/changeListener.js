@@ -2,10 +2,10 @@ import { getPullStart, mergeServerRows } from './pull';
 
 /**
  * Merges other devices' changes as they happen. It never advances the cursor, so the next pull
- * fetches anything that it misses. While it is paused, snapshots wait until `resume`.
+ * fetches anything that it misses. It stops when it fails, and then calls `onError`.
  */
-export function createChangeListener({ store, remote, onError }) {
-  let subscription = null;
+export function createChangeListener(store, remote, onError) {
+  let unsubscribe = null;
   let deferredSnapshots = null;
 
   function handleRows(table, rows) {
@@ -13,32 +13,32 @@ export function createChangeListener({ store, remote, onError }) {
     else mergeServerRows(store, table, rows);
   }
 
-  function start() {
-    if (subscription) return;
-    const newSubscription = {};
-    subscription = newSubscription;
-    subscription.stop = remote.listen({
+  function handleError() {
+    stop();
+    onError();
+  }
+
+  /** Defers snapshots during a sync, because a full pull removes the rows that it did not fetch. */
+  function pause() {
+    deferredSnapshots = [];
+  }
+
+  /** Merges the deferred snapshots, and starts listening if the listener is stopped. */
+  function resume() {
+    for (const { table, rows } of deferredSnapshots ?? []) mergeServerRows(store, table, rows);
+    deferredSnapshots = null;
+    unsubscribe ??= remote.listen({
       since: getPullStart(store),
-      onRows: (table, rows) => subscription === newSubscription && handleRows(table, rows),
-      onError: (error) => subscription === newSubscription && onError(error),
+      onRows: handleRows,
+      onError: handleError,
     });
   }
 
   function stop() {
-    subscription?.stop();
-    subscription = null;
-    deferredSnapshots &&= [];
-  }
-
-  function pause() {
-    deferredSnapshots ??= [];
-  }
-
-  function resume() {
-    const snapshots = deferredSnapshots ?? [];
+    unsubscribe?.();
+    unsubscribe = null;
     deferredSnapshots = null;
-    for (const { table, rows } of snapshots) mergeServerRows(store, table, rows);
   }
 
-  return { start, stop, pause, resume };
+  return { pause, resume, stop };
 }

@@ -1,19 +1,27 @@
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk, partition, sortBy } from 'es-toolkit/array';
 import { ErrorCode } from '../helpers/errors';
 import { LISTS, isLiveRow } from '../helpers/rows';
 import { getByteLength } from '../helpers/validation';
 
 const MAX_BATCH_ROW_COUNT = 2000;
 const MAX_BATCH_BYTES = 2_000_000;
+// Bounds the requests of one sync when the server refuses every row.
+const MAX_REFUSED_ROW_COUNT = 5;
 
 // The SDK reports a refused large batch and a lost connection alike. A pull tells them apart.
 const POSSIBLE_REFUSAL_CODES = [ErrorCode.PERMISSION_DENIED, ErrorCode.UNREACHABLE];
 
-/** Live lists, then tasks, then deleted lists, so that no task is an orphan in between. */
+/**
+ * Live lists, then tasks, then deleted lists, so that no task is an orphan in between. Rows that
+ * were refused before come last, so that they cannot keep the others from being sent.
+ */
 function sortForPush(entries) {
   const [lists, tasks] = partition(entries, ({ table }) => table === LISTS);
   const [liveLists, deletedLists] = partition(lists, ({ row }) => isLiveRow(row));
-  return [...liveLists, ...tasks, ...deletedLists];
+  return sortBy(
+    [...liveLists, ...tasks, ...deletedLists],
+    [(entry) => entry.pendingChange.attempts],
+  );
 }
 
 function splitIntoBatches(entries) {
@@ -43,6 +51,7 @@ function settlePendingChanges(store, sentEntries, getNextChange) {
 
 /** Sends the current version of the rows in `batch`. Returns a possible refusal, or null. */
 async function sendBatch(store, remote, batch) {
+  // This also resolves when the write fails: with a full disk, the server is the only safe copy.
   await store.flushWrites();
   const entries = batch
     .map(({ table, row }) => ({ table, ...store.getEntry(table, row.id) }))
@@ -58,34 +67,34 @@ async function sendBatch(store, remote, batch) {
   return null;
 }
 
-/** Sends every row of `batch` that the server accepts. Returns the last refusal, or null. */
-async function bisectBatch(store, remote, batch) {
+/** Sends the rows of `batch` that the server accepts. Appends the others' errors to `refusals`. */
+async function bisectBatch(store, remote, batch, refusals) {
+  if (refusals.length >= MAX_REFUSED_ROW_COUNT) return;
   const error = await sendBatch(store, remote, batch);
-  if (!error) return null;
-  if (batch.length === 1) {
-    if (error.code === ErrorCode.UNREACHABLE) throw error;
-    settlePendingChanges(store, batch, (change) => ({ ...change, attempts: change.attempts + 1 }));
-    return error;
+  if (!error) return;
+  if (batch.length > 1) {
+    for (const half of chunk(batch, Math.ceil(batch.length / 2))) {
+      await bisectBatch(store, remote, half, refusals);
+    }
+    return;
   }
-  let refusal = null;
-  for (const half of chunk(batch, Math.ceil(batch.length / 2))) {
-    refusal = (await bisectBatch(store, remote, half)) ?? refusal;
-  }
-  return refusal;
+  if (error.code === ErrorCode.UNREACHABLE) throw error;
+  settlePendingChanges(store, batch, (change) => ({ ...change, attempts: change.attempts + 1 }));
+  refusals.push(error);
 }
 
 /**
  * Uploads the pending changes. The rules refuse a stale row, so after a refusal `pull` merges the
- * server's version and the batch is sent again. A row that is refused even alone stays queued, and
- * its error is thrown after all other rows have been sent.
+ * server's version and the batch is sent again. A row that is refused even alone stays queued.
+ * Resolves to the error of such a row, or to null.
  */
 export async function pushChanges(store, remote, pull) {
-  let refusal = null;
+  const refusals = [];
   for (const batch of splitIntoBatches(sortForPush(store.getPendingEntries()))) {
-    if (await sendBatch(store, remote, batch)) {
+    if (refusals.length < MAX_REFUSED_ROW_COUNT && (await sendBatch(store, remote, batch))) {
       await pull();
-      refusal = (await bisectBatch(store, remote, batch)) ?? refusal;
+      await bisectBatch(store, remote, batch, refusals);
     }
   }
-  if (refusal) throw refusal;
+  return refusals[0] ?? null;
 }

@@ -1,12 +1,10 @@
 import { Mutex } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
-import { MINUTE_MS, SECOND_MS } from '../helpers/durations';
 import { removeAccountData } from '../store/accountStorage';
 import { openAccountStore } from '../store/accountStore';
 import { createDeviceStore } from '../store/deviceStore';
+import { createSignIn } from './signIn';
 import { startSyncEngine } from './syncEngine';
-
-const EMAIL_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 /**
  * Decides whose data is open on this device. The stored account opens without waiting for the
@@ -15,6 +13,7 @@ const EMAIL_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export function createSession(services) {
   const { auth, storage, clock, connectivity } = services;
   const device = createDeviceStore(storage);
+  const { getLastMethod, ...signInActions } = createSignIn(services, device);
   const state = createStore(() => ({
     isLoaded: false,
     storageError: null,
@@ -26,7 +25,6 @@ export function createSession(services) {
   }));
   const transitionMutex = new Mutex();
   let unsubscribeFromAuth;
-  let lastSignInMethod = null;
 
   const getWorkspace = () => state.getState().workspace;
 
@@ -65,14 +63,12 @@ export function createSession(services) {
 
   async function activateUser({ uid, email }) {
     if (getWorkspace() && getWorkspace().store.uid !== uid) await removeAccount();
-    const signInMethod = lastSignInMethod ?? device.state.getState().account?.signInMethod ?? null;
+    const signInMethod = getLastMethod() ?? device.state.getState().account?.signInMethod ?? null;
     device.update({ account: { uid, email, signInMethod }, emailCodeRequest: null });
-    if (!getWorkspace()) {
-      await openWorkspace(uid);
-    } else if (state.getState().isReauthenticating) {
-      state.setState({ isReauthenticating: false });
-      getWorkspace().sync.syncNow();
-    }
+    state.setState({ isReauthenticating: false, conflictingUser: null });
+    const sync = getWorkspace()?.sync;
+    if (!sync) await openWorkspace(uid);
+    else if (sync.state.getState().status === 'signInRequired') sync.syncNow();
   }
 
   async function handleAuthChange(user) {
@@ -93,7 +89,7 @@ export function createSession(services) {
     return runTransition(async () => {
       await device.load();
       const { account } = device.state.getState();
-      if (account) await openWorkspace(account.uid);
+      if (account && !getWorkspace()) await openWorkspace(account.uid);
       state.setState({ isLoaded: true, storageError: null });
       unsubscribeFromAuth = auth.subscribe((user) => runTransition(() => handleAuthChange(user)));
     });
@@ -105,24 +101,6 @@ export function createSession(services) {
       await getWorkspace()?.store.flushWrites();
       await closeWorkspace();
     });
-  }
-
-  async function requestEmailCode(email) {
-    const { requestId, resendDelaySeconds } = await auth.requestEmailCode(email);
-    const resendAt = clock.now() + resendDelaySeconds * SECOND_MS;
-    const expiresAt = clock.now() + EMAIL_CODE_LIFETIME_MS;
-    device.update({ emailCodeRequest: { email, requestId, resendAt, expiresAt } });
-  }
-
-  function signInWithEmailCode(code) {
-    lastSignInMethod = 'email';
-    const { requestId } = device.state.getState().emailCodeRequest;
-    return auth.signInWithEmailCode({ requestId, code });
-  }
-
-  function signInWithProvider(provider) {
-    lastSignInMethod = provider;
-    return auth.signInWithProvider(provider);
   }
 
   /** Ends what remains of the expired session, so that the next sign-in is reported as a change. */
@@ -146,9 +124,7 @@ export function createSession(services) {
     device,
     start,
     stop,
-    requestEmailCode,
-    signInWithEmailCode,
-    signInWithProvider,
+    ...signInActions,
     startReauthentication,
     cancelReauthentication: () => state.setState({ isReauthenticating: false }),
     confirmAccountSwitch: (user) => runTransition(() => activateUser(user)),

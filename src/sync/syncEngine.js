@@ -1,6 +1,7 @@
 import { debounce } from 'es-toolkit/function';
 import { SECOND_MS } from '../helpers/durations';
 import { AppError, ErrorCode } from '../helpers/errors';
+import { createBackoff } from './backoff';
 import { createChangeListener } from './changeListener';
 import { getPullStart, pullChanges } from './pull';
 import { pushChanges } from './push';
@@ -12,76 +13,83 @@ const PUSH_DEBOUNCE_MS = SECOND_MS;
 /** Keeps `store` and `remote` in sync until `stop`. It decides when to sync, one run at a time. */
 export function startSyncEngine({ store, remote, connectivity, clock }) {
   const status = createSyncStatus();
-  const listener = createChangeListener({ store, remote, onError: interruptSync });
+  const syncBackoff = createBackoff();
+  // A successful sync does not reset this one, so a listener that keeps failing becomes a slow poll.
+  const listenerBackoff = createBackoff();
+  const listener = createChangeListener(store, remote, () => scheduleRetry(listenerBackoff));
   const schedulePush = debounce(requestSync, PUSH_DEBOUNCE_MS);
   let activeRun = null;
   let retryTimer;
   let isInForeground = true;
   let isPullRequired = true;
-  let isSyncRequested = false;
+  let isRerunRequired = false;
+  let isStopped = false;
 
-  async function executeRun(run) {
+  /** Resolves to the error of a refused row, or to null. Rejects if the sync as a whole fails. */
+  async function pullAndPush(run) {
     const pull = () => pullChanges(store, run, status.recordProgress);
+    if (isPullRequired || getPullStart(store) === null) {
+      isPullRequired = false;
+      await pull();
+    }
+    return pushChanges(store, run, pull);
+  }
+
+  /** Starts a run, or queues one behind the active run. */
+  async function requestSync() {
+    isRerunRequired = activeRun !== null;
+    if (activeRun || isStopped) return;
+    clearTimeout(retryTimer);
+    const run = createSyncRun(remote, clock);
+    activeRun = run;
     listener.pause();
     status.recordActivity();
-    try {
-      while (isSyncRequested && !run.isAbandoned) {
-        isSyncRequested = false;
-        if (isPullRequired || getPullStart(store) === null) await pull();
-        if (run.isAbandoned) return;
-        isPullRequired = false;
-        if (isInForeground) listener.start();
-        await pushChanges(store, run, pull);
-      }
-      if (run.isAbandoned) return;
-      finishRun();
-      const hasPendingChanges = store.getPendingChangeCount() > 0;
-      status.recordSuccess({ hasPendingChanges, now: clock.now() });
-    } catch (error) {
-      if (run.isAbandoned) return;
-      // A refused row must not keep this device from receiving changes.
-      if (error.code !== ErrorCode.PERMISSION_DENIED) listener.stop();
-      finishRun();
-      scheduleRetry(error);
-    }
+
+    const outcome = await pullAndPush(run).then(
+      (refusal) => ({ error: refusal, isServerUsable: true }),
+      (error) => ({ error, isServerUsable: false }),
+    );
+    if (run === activeRun) await finishRun(outcome);
   }
 
-  function finishRun() {
+  async function finishRun({ error, isServerUsable }) {
     activeRun = null;
-    listener.resume();
+    // A refused row must not keep this device from receiving changes.
+    if (isServerUsable && isInForeground) listener.resume();
+    else listener.stop();
+    if (error) return handleFailure(error);
+
+    syncBackoff.reset();
+    const hasPendingChanges = store.getPendingChangeCount() > 0;
+    status.recordSuccess({ hasPendingChanges, now: clock.now() });
+    if (isRerunRequired) await requestSync();
   }
 
-  function scheduleRetry(error) {
-    isPullRequired = true;
-    const delayMs = status.recordFailure(error);
-    if (delayMs !== null) retryTimer = setTimeout(requestSync, delayMs);
+  function handleFailure(error) {
+    status.recordFailure(error);
+    if (error.code === ErrorCode.UNAUTHENTICATED) isPullRequired = true;
+    else scheduleRetry(syncBackoff);
   }
 
-  /** Starts a run, or makes the active run repeat. */
-  async function requestSync() {
+  function scheduleRetry(backoff) {
     clearTimeout(retryTimer);
-    isSyncRequested = true;
-    if (activeRun) return;
-    activeRun = createSyncRun(remote, clock);
-    await executeRun(activeRun);
+    isPullRequired = true;
+    retryTimer = setTimeout(requestSync, backoff.takeDelay());
   }
 
-  /** The listener is replaced too, because the SDK does not notice a new connection. */
+  /** The listener stops too, because the SDK does not notice a new connection. */
   function abandonSync() {
     clearTimeout(retryTimer);
     listener.stop();
-    if (activeRun) activeRun.isAbandoned = true;
-    finishRun();
-  }
-
-  function interruptSync(error) {
-    abandonSync();
-    scheduleRetry(error);
+    activeRun?.abandon();
+    activeRun = null;
   }
 
   /** Pulls and pushes at once. Resolves when that has succeeded or failed. */
   function syncNow() {
     abandonSync();
+    syncBackoff.reset();
+    listenerBackoff.reset();
     isPullRequired = true;
     return requestSync();
   }
@@ -89,12 +97,10 @@ export function startSyncEngine({ store, remote, connectivity, clock }) {
   function setIsInForeground(nextIsInForeground) {
     if (nextIsInForeground === isInForeground) return;
     isInForeground = nextIsInForeground;
-    if (isInForeground) {
-      syncNow();
-    } else {
-      listener.stop();
-      schedulePush.flush();
-    }
+    schedulePush.cancel();
+    listener.stop();
+    if (isInForeground) syncNow();
+    else if (store.getPendingChangeCount() > 0) requestSync();
   }
 
   const unsubscribeFromStore = store.state.subscribe((state, previousState) => {
@@ -104,11 +110,13 @@ export function startSyncEngine({ store, remote, connectivity, clock }) {
   });
 
   const unsubscribeFromConnectivity = connectivity.subscribe((isOnline) => {
-    if (isOnline) syncNow();
-    else interruptSync(new AppError(ErrorCode.UNREACHABLE, 'The device has no connection.'));
+    if (isOnline) return syncNow();
+    abandonSync();
+    handleFailure(new AppError(ErrorCode.UNREACHABLE, 'The device has no connection.'));
   });
 
   function stop() {
+    isStopped = true;
     unsubscribeFromStore();
     unsubscribeFromConnectivity();
     schedulePush.cancel();

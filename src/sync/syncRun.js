@@ -8,12 +8,14 @@ const LARGE_BATCH_TIMEOUT_MS = 60 * SECOND_MS;
 const LARGE_BATCH_ROW_COUNT = 100;
 
 /**
- * Wraps `remote` for one sync. Each request has a timeout, and once `isAbandoned` is set nothing
- * more is sent and no response is delivered.
+ * Wraps `remote` for one sync. Each request has a timeout, and after `abandon` nothing more is sent
+ * and no response is delivered.
  */
 export function createSyncRun(remote, clock) {
+  let isAbandoned = false;
+
   function assertActive() {
-    if (run.isAbandoned) throw new Error('The sync was abandoned.');
+    if (isAbandoned) throw new Error('The sync was abandoned.');
   }
 
   async function sendRequest(request, timeoutMs = REQUEST_TIMEOUT_MS) {
@@ -32,8 +34,7 @@ export function createSyncRun(remote, clock) {
     }
   }
 
-  const run = {
-    isAbandoned: false,
+  return {
     fetchServerTime: () => sendRequest(() => remote.fetchServerTime()),
     fetchRows: (table, query) => sendRequest(() => remote.fetchRows(table, query)),
     writeRows: (entries) =>
@@ -41,6 +42,8 @@ export function createSyncRun(remote, clock) {
         () => remote.writeRows(entries),
         entries.length >= LARGE_BATCH_ROW_COUNT ? LARGE_BATCH_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       ),
+    abandon() {
+      isAbandoned = true;
+    },
   };
-  return run;
 }
