@@ -1,3 +1,5 @@
+import { takeRightWhile } from 'es-toolkit/array';
+
 const MIN_POSITION_GAP = 1e-6;
 
 // Every comparison ends with the id, so that all devices show the same order.
@@ -39,7 +41,8 @@ export function getNextCompletedAt(sortedCompletedTasks, now) {
 export function planReorder({ sortedRows, completedTasks = [], movedRow, previousRowId }) {
   const otherRows = sortedRows.filter((row) => row !== movedRow);
   const targetIndex = otherRows.findIndex((row) => row.id === previousRowId) + 1;
-  if (sortedRows[targetIndex] === movedRow) return [];
+  const isPreviousRowMissing = previousRowId !== null && targetIndex === 0;
+  if (isPreviousRowMissing || sortedRows[targetIndex] === movedRow) return [];
 
   const previousRow = otherRows[targetIndex - 1];
   const nextRow = otherRows[targetIndex];
@@ -54,4 +57,18 @@ export function planReorder({ sortedRows, completedTasks = [], movedRow, previou
   const allRows = [...otherRows, ...completedTasks].sort(compareByPosition);
   allRows.splice(allRows.indexOf(previousRow) + 1, 0, movedRow);
   return allRows.map((row, index) => ({ row, position: index + 1 }));
+}
+
+/**
+ * Returns the position at which `row` returns to `sortedRows`. That is its own, unless a row that
+ * was appended since `earlierRows` would come first: appending reuses the last row's position.
+ */
+export function getReturnPosition(row, sortedRows, earlierRows) {
+  const appendedRows = takeRightWhile(sortedRows, ({ id }) =>
+    earlierRows.every((earlierRow) => earlierRow.id !== id),
+  );
+  const [nextRow] = appendedRows;
+  if (!nextRow || row.position < nextRow.position) return row.position;
+  const previousRow = sortedRows.at(-appendedRows.length - 1);
+  return previousRow ? (previousRow.position + nextRow.position) / 2 : nextRow.position - 1;
 }

@@ -4,6 +4,9 @@ import { createRowStore } from './rowStore';
 import { getAccountKey } from './storageFormat';
 import { createStorageWriter } from './storageWriter';
 
+// Android cannot read a value over 2 MB, and JSON needs up to 6 bytes for a code unit.
+const MAX_STORED_DRAFT_LENGTH = 300_000;
+
 /** Opens the local store of the account `uid`: its rows, sync state and quick-entry drafts. */
 export async function openAccountStore({ storage, clock, createId }, uid) {
   const storedData = await loadAccountData(storage, uid, clock.now());
@@ -43,7 +46,10 @@ export async function openAccountStore({ storage, clock, createId }, uid) {
   /** A submitted draft stays in storage until its task is stored. */
   function setDraft(listId, text) {
     drafts.setState({ [listId]: text });
-    writer.scheduleWrite(getAccountKey(uid, 'drafts', listId), text, { dependsOnPages: true });
+    const storedText = text.slice(0, MAX_STORED_DRAFT_LENGTH);
+    writer.scheduleWrite(getAccountKey(uid, 'drafts', listId), storedText, {
+      dependsOnPages: true,
+    });
   }
 
   /** Returns the device time, corrected to the server's clock. */

@@ -34,10 +34,10 @@ export function createStorageWriter(storage, onWriteSettled) {
       } catch (writeError) {
         error = writeError;
         dirtyItems = new Map([...writtenItems, ...dirtyItems]);
-        retryTimer = setTimeout(flush, RETRY_DELAY_MS);
       }
       onWriteSettled(error);
     }
+    if (error) retryTimer = setTimeout(flush, RETRY_DELAY_MS);
     activeWrite = null;
   }
 

@@ -1,8 +1,14 @@
 import { AppError, ErrorCode } from '../../helpers/errors';
 import { revertChange } from '../../helpers/revert';
-import { isLiveRow, repositionRow } from '../../helpers/rows';
-import { planReorder } from '../../helpers/ordering';
+import { LISTS, editRow, isLiveRow, repositionRow } from '../../helpers/rows';
+import { getReturnPosition, planReorder } from '../../helpers/ordering';
 import { isValidText, normalizeText } from '../../helpers/validation';
+
+/** Returns the rows that `position` orders together with `row`. */
+function getSiblings(store, table, row) {
+  if (table === LISTS) return store.getLists();
+  return row?.status === 'open' ? store.getOpenTasks(row.listId) : [];
+}
 
 /**
  * Stores `[{ table, row }]` as one user action and queues the rows for the next push.
@@ -14,9 +20,11 @@ export function commitRows(store, updates) {
   const changes = [];
   const entries = updates.map(({ table, row }) => {
     const previousEntry = store.getEntry(table, row.id);
-    const isEdit = isLiveRow(row) && row.updatedAt !== previousEntry?.row.updatedAt;
+    const previousRow = previousEntry?.row;
+    const isEdit = isLiveRow(row) && row.updatedAt !== previousRow?.updatedAt;
     const hasEdit = isEdit || previousEntry?.pendingChange?.hasEdit;
-    changes.push({ table, previousRow: previousEntry?.row, changedRow: row });
+    const previousSiblings = getSiblings(store, table, previousRow);
+    changes.push({ table, previousRow, changedRow: row, previousSiblings });
     return { table, row, pendingChange: hasEdit ? editChange : otherChange };
   });
   store.putEntries(entries);
@@ -40,14 +48,15 @@ export function commitReorder(store, table, reorder) {
 /** Reverts `changes` with a new edit. It ignores the limits: refusing an undo would lose rows. */
 export function undoChanges(store, changes) {
   const now = store.getNow();
-  const updates = changes.map(({ table, previousRow, changedRow }) => {
+  const updates = changes.flatMap(({ table, previousRow, changedRow, previousSiblings }) => {
     const currentRow = store.getEntry(table, changedRow.id)?.row;
-    return { table, row: revertChange(table, { previousRow, changedRow, currentRow }, now) };
+    const row = revertChange(table, { previousRow, changedRow, currentRow }, now);
+    if (!row) return [];
+    if (previousSiblings.length === 0 || !isLiveRow(row)) return { table, row };
+    const position = getReturnPosition(row, getSiblings(store, table, row), previousSiblings);
+    return { table, row: position === row.position ? row : editRow(table, row, { position }, now) };
   });
-  return commitRows(
-    store,
-    updates.filter(({ row }) => row !== null),
-  );
+  return commitRows(store, updates);
 }
 
 /** Returns the row, deleted or not. */
