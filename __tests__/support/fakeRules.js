@@ -21,7 +21,6 @@ const FIELD_GROUPS = {
 const isText = (value, maxLength) =>
   typeof value === 'string' && value.length > 0 && value.length <= maxLength;
 const isOptionalText = (value, maxLength) => value === null || isText(value, maxLength);
-const isOptionalInteger = (value) => value === null || Number.isInteger(value);
 const isTimestamp = (value, maxValue) => Number.isInteger(value) && value >= 0 && value <= maxValue;
 
 function hasExactFields(table, row) {
@@ -34,8 +33,9 @@ function isValidTask(row) {
     isText(row.text, 8000) &&
     ['open', 'completed', 'archived'].includes(row.status) &&
     (row.status === 'archived' ? row.listId === null : isText(row.listId, 64)) &&
-    isOptionalInteger(row.completedAt) &&
-    isOptionalInteger(row.archivedAt) &&
+    (Number.isInteger(row.completedAt) ||
+      (row.completedAt === null && row.status !== 'completed')) &&
+    (Number.isInteger(row.archivedAt) || (row.archivedAt === null && row.status !== 'archived')) &&
     isOptionalText(row.originListId, 64) &&
     isOptionalText(row.originListName, 1000) &&
     isTimestamp(row.stateUpdatedAt, row.updatedAt)
@@ -45,8 +45,10 @@ function isValidTask(row) {
 function isValidRow(table, row, uid, requestTime) {
   return (
     hasExactFields(table, row) &&
+    isText(row.id, 64) &&
     row.ownerId === uid &&
     Number.isFinite(row.position) &&
+    Math.abs(row.position) < 1e15 &&
     Number.isInteger(row.createdAt) &&
     isTimestamp(row.updatedAt, requestTime + MAX_CLOCK_LEAD_MS) &&
     isTimestamp(row.positionUpdatedAt, requestTime + MAX_CLOCK_LEAD_MS) &&
@@ -59,6 +61,7 @@ function isValidRow(table, row, uid, requestTime) {
 function isRowCurrent(table, row, storedRow) {
   const isRevival = storedRow.deletedAt !== null && row.deletedAt === null;
   return (
+    row.createdAt === storedRow.createdAt &&
     (row.updatedAt > storedRow.updatedAt ||
       (row.updatedAt === storedRow.updatedAt && !isRevival)) &&
     Object.entries(FIELD_GROUPS[table]).every(

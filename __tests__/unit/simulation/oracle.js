@@ -1,0 +1,132 @@
+import { pick } from 'es-toolkit/object';
+import { MINUTE_MS } from '../../../src/helpers/durations';
+import { TEST_USER } from '../../support/fakeAuth';
+import { findSeenWrites, findWrittenRegisters, readRegisters } from './registers';
+
+const TABLES = ['lists', 'tasks'];
+const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
+// One step changes a row at most this often, each time a millisecond after the last.
+const MAX_STEP_DURATION_MS = 25;
+const REORDER_ACTIONS = ['reorderList', 'reorderTask', 'dropIntoOneGap'];
+
+function getRowsById(store) {
+  const entries = TABLES.flatMap((table) => store.getEntries(table));
+  return new Map(entries.map(({ row }) => [row.id, row]));
+}
+
+/** A write overrides the writes that its device had seen, and those that were certainly earlier. */
+function overrides(write, otherWrite) {
+  if (!write.isSaved || write.isVoidedByPurge) return false;
+  const hasSeenOtherWrite = write.seenWrites.includes(otherWrite) && !otherWrite.canBeClampedAgain;
+  return hasSeenOtherWrite || write.minTime > otherWrite.maxTime;
+}
+
+/**
+ * Records what the users did, and checks that each register ends with the value of a write that no
+ * other write overrides. It shares no code with the merge. Its exceptions are the conflicts that
+ * docs/sync.md lists.
+ */
+export function createOracle(server) {
+  const writesByRowId = new Map();
+  const purgedRowIds = new Set();
+  let unsettledWrites = [];
+
+  const getServerRows = () => TABLES.flatMap((table) => server.getRows(TEST_USER.uid, table));
+  const isPurged = (id) => purgedRowIds.has(id) && !getServerRows().some((row) => row.id === id);
+
+  /** After a purge, an unacknowledged edit can return the row without the changes made elsewhere. */
+  function applyPurge(rowId) {
+    const writes = writesByRowId.get(rowId);
+    const isReturning = (write) => write.isEdit && !write.isAcknowledged;
+    if (!writes.some(isReturning)) return;
+    for (const write of writes) write.isVoidedByPurge ||= !isReturning(write);
+  }
+
+  function recordWrite({ device, action, previousRow, row }) {
+    const earlierWrites = writesByRowId.get(row.id) ?? [];
+    const registers = pick(readRegisters(row), findWrittenRegisters(previousRow, row));
+    const isReorder = REORDER_ACTIONS.includes(action);
+    if (isReorder) delete registers.isLive;
+    // Deleting a list need not override a change of its task that the device had not seen.
+    const isDeletedWithList = action === 'deleteList' && 'text' in row;
+    const time = device.store.getNow();
+
+    const write = {
+      device,
+      action,
+      rowId: row.id,
+      registers,
+      isEdit: !isReorder && row.deletedAt === null,
+      seenWrites: previousRow ? findSeenWrites(earlierWrites, previousRow) : [],
+      // Bounds on the time that decides a conflict. The device's corrected clock can be clamped
+      // down, or be moved past an earlier write of the row.
+      minTime: isDeletedWithList ? -Infinity : Math.min(time, Date.now() + MAX_CLOCK_LEAD_MS),
+      maxTime: Math.max(
+        time + MAX_STEP_DURATION_MS,
+        ...earlierWrites.map(({ maxTime }) => maxTime + MAX_STEP_DURATION_MS),
+      ),
+    };
+    write.isAheadOfServer = write.maxTime > Date.now() + MAX_CLOCK_LEAD_MS;
+    writesByRowId.set(row.id, [...earlierWrites, write]);
+    unsettledWrites.push(write);
+    if (isPurged(row.id)) applyPurge(row.id);
+  }
+
+  function assertRow(rowId, writes, serverRow) {
+    const registers = serverRow ? readRegisters(serverRow) : { isLive: { value: false } };
+    if (!serverRow && !writes.some((write) => write.isSaved)) return;
+
+    for (const [name, { value }] of Object.entries(registers)) {
+      const candidates = writes.filter((write) => name in write.registers);
+      const allowedValues = candidates
+        .filter((candidate) => !candidates.some((write) => overrides(write, candidate)))
+        .map((candidate) => candidate.registers[name].value);
+      if (!allowedValues.includes(value)) {
+        throw new Error(`${name} of row ${rowId} is ${value}, not one of [${allowedValues}].`);
+      }
+    }
+  }
+
+  return {
+    /** Calls `runAction` and records each row that it changes on `device`. */
+    recordAction(device, action, runAction) {
+      const previousRows = getRowsById(device.store);
+      runAction();
+      for (const [id, row] of getRowsById(device.store)) {
+        const previousRow = previousRows.get(id);
+        if (row !== previousRow) recordWrite({ device, action, previousRow, row });
+      }
+    },
+
+    /** The device's storage has worked since its last action, so its writes must not be lost. */
+    recordSave(device) {
+      const pendingIds = new Set(device.store.getPendingEntries().map(({ row }) => row.id));
+      for (const write of unsettledWrites.filter((write) => write.device === device)) {
+        write.isSaved ||= !write.isInterrupted;
+        write.isAcknowledged = !pendingIds.has(write.rowId);
+      }
+      unsettledWrites = unsettledWrites.filter((write) => !write.isAcknowledged);
+    },
+
+    recordCrash(device) {
+      for (const write of unsettledWrites.filter((write) => write.device === device)) {
+        write.isInterrupted = true;
+        // With a full disk, the write may have been pushed although its clamp was not saved.
+        write.canBeClampedAgain ||= device.isDiskFull && write.isAheadOfServer;
+      }
+    },
+
+    recordPurge(rowIds) {
+      for (const rowId of rowIds) {
+        purgedRowIds.add(rowId);
+        applyPurge(rowId);
+      }
+    },
+
+    assertOutcome() {
+      const serverRows = new Map(getServerRows().map((row) => [row.id, row]));
+      expect([...writesByRowId.keys()]).toEqual(expect.arrayContaining([...serverRows.keys()]));
+      for (const [rowId, writes] of writesByRowId) assertRow(rowId, writes, serverRows.get(rowId));
+    },
+  };
+}
