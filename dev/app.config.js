@@ -7,7 +7,6 @@ module.exports = {
   slug: 'nextmost-dev',
   version,
   platforms: ['ios', 'android', 'web'],
-  icon: '../assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { supportsTablet: true },
   // Expo resolves a relative favicon path from the working directory, not from this file.
