@@ -1,11 +1,11 @@
 import { browserLocalPersistence } from 'firebase/auth';
-import { TextInput } from 'react-native';
 
 import { deviceServices } from '../../src/services/deviceServices';
 import { createEmulatorServices } from '../emulatorServices';
 import { createFakeLinks } from '../fakes/links';
 import { createFakePrompts } from '../fakes/prompts';
 import { createFakeSharing } from '../fakes/sharing';
+import { emulatePhoneBehavior } from './phoneBehavior';
 import './preview.css';
 import { createIndexedDbStorage } from './storage';
 
@@ -18,8 +18,7 @@ import { createIndexedDbStorage } from './storage';
  * - `sharedItems`: every `{ text }` and `{ fileName, content }` shared since the page loaded.
  */
 export function createPreviewServices() {
-  // BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
-  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  emulatePhoneBehavior();
 
   const { openLink, ...links } = createFakeLinks();
   const controls = { ...window.nextmost, openLink, sharedItems: [] };

@@ -1,0 +1,61 @@
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+
+/** Escape acts as Android's Back: the newest handler that returns true consumes it. */
+function emulateBackButton() {
+  const handlers = new Set();
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  };
+  window.addEventListener(
+    'keydown',
+    (event) => {
+      // An open menu handles Escape itself.
+      if (event.key !== 'Escape' || document.querySelector('[role="menu"]')) return;
+      [...handlers].reverse().some((handler) => handler());
+    },
+    { capture: true },
+  );
+}
+
+/**
+ * A phone calls `onLayout` when a view moves, and lists rely on that. react-native-web calls it
+ * only on a resize, or when an element is observed anew.
+ */
+function emulateLayoutEvents() {
+  window.ResizeObserver = class extends ResizeObserver {
+    #elements = new WeakSet();
+
+    constructor(callback) {
+      super(callback);
+      new MutationObserver((mutations) => {
+        const parents = new Set(mutations.map((mutation) => mutation.target));
+        const siblings = [...parents].flatMap((parent) => [...parent.children]);
+        for (const element of siblings.filter((sibling) => this.#elements.has(sibling))) {
+          this.unobserve(element);
+          this.observe(element);
+        }
+      }).observe(document.body, { childList: true, subtree: true });
+    }
+
+    observe(element) {
+      this.#elements.add(element);
+      super.observe(element);
+    }
+
+    unobserve(element) {
+      this.#elements.delete(element);
+      super.unobserve(element);
+    }
+  };
+}
+
+/** Supplies what a phone has and react-native-web lacks. */
+export function emulatePhoneBehavior() {
+  emulateBackButton();
+  emulateLayoutEvents();
+  // BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
+  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  // react-native-web always reports a screen reader.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { sumBy } from 'es-toolkit/math';
+import { useStore } from 'zustand';
+import { getArchive } from '../store/archive';
+import { useWorkspace } from './contexts';
+
+/** Re-renders only when `query(store)` returns another value, so `query` must not allocate one. */
+function useStoreQuery(query) {
+  const { store } = useWorkspace();
+  return useStore(store.state, () => query(store));
+}
+
+export const useLists = () => useStoreQuery((store) => store.getLists());
+
+/** Returns the list even if it is deleted, and undefined once it is purged. */
+export const useList = (listId) => useStoreQuery((store) => store.getList(listId));
+
+export const useOpenTasks = (listId) => useStoreQuery((store) => store.getOpenTasks(listId));
+
+export const useCompletedTasks = (listId) =>
+  useStoreQuery((store) => store.getCompletedTasks(listId));
+
+export const usePendingCount = (listId) =>
+  useStoreQuery((store) => store.getOpenTasks(listId).length);
+
+export const useCompletedCount = (listId) =>
+  useStoreQuery((store) => store.getCompletedTasks(listId).length);
+
+export const useNextTaskText = (listId) =>
+  useStoreQuery((store) => store.getOpenTasks(listId)[0]?.text);
+
+export const useTotalPendingCount = () =>
+  useStoreQuery((store) => sumBy(store.getLists(), (list) => store.getOpenTasks(list.id).length));
+
+export const useUnsentChangeCount = () => useStoreQuery((store) => store.getPendingChangeCount());
+
+export function useArchive() {
+  const { store } = useWorkspace();
+  const revision = useStore(store.state, (state) => state.revision);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `revision` identifies the store's rows.
+  return useMemo(() => getArchive(store), [store, revision]);
+}
