@@ -1,5 +1,7 @@
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
+const TOUCH_SLOP = 10;
+
 /** Escape acts as Android's Back: the newest handler that returns true consumes it. */
 function emulateBackButton() {
   const handlers = new Set();
@@ -50,10 +52,42 @@ function emulateLayoutEvents() {
   };
 }
 
+/** A phone puts the cursor at the end of a field that code focuses, and scrolls nothing. */
+function emulateFocus() {
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusAtEnd() {
+    focus.call(this, { preventScroll: true });
+    if (this.matches('textarea, input:not([inputmode])')) this.selectionStart = this.value.length;
+  };
+}
+
+/** On a phone a swipe or a drag cancels the press under it. A mouse would still click. */
+function cancelPressOnDrag() {
+  let startPoint = null;
+  let isDragging = false;
+  const listen = (type, listener) => window.addEventListener(type, listener, { capture: true });
+
+  listen('pointerdown', ({ x, y, target }) => {
+    startPoint = target.matches('input, textarea') ? null : { x, y };
+    isDragging = false;
+  });
+  listen('pointermove', ({ x, y, buttons, target }) => {
+    if (!startPoint || !buttons || isDragging) return;
+    isDragging = Math.hypot(x - startPoint.x, y - startPoint.y) > TOUCH_SLOP;
+    // react-native-web ends the current press on this event.
+    if (isDragging) target.dispatchEvent(new DragEvent('dragstart', { bubbles: true }));
+  });
+  listen('click', (event) => {
+    if (isDragging && event.detail > 0) event.stopPropagation();
+  });
+}
+
 /** Supplies what a phone has and react-native-web lacks. */
 export function emulatePhoneBehavior() {
   emulateBackButton();
   emulateLayoutEvents();
+  emulateFocus();
+  cancelPressOnDrag();
   // BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
   TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
   // react-native-web always reports a screen reader.

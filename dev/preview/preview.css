@@ -8,6 +8,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Typing while a sheet slides in would otherwise scroll its container. */
+[role='dialog'] > div {
+  overflow: clip;
+}
+
 * {
   scrollbar-width: none;
 }

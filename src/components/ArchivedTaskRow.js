@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { formatOrigin, formatRelativeDate, quoteText } from '../helpers/formatting';
+import { getListTitle } from '../helpers/listName';
 import { useServices, useTheme } from '../hooks/contexts';
 import { useCommands } from '../hooks/useCommands';
 import { useOpenOverlay } from '../hooks/useOverlays';
@@ -39,12 +40,13 @@ export const ArchivedTaskRow = memo(function ArchivedTaskRow({ task, query }) {
       onPress: confirmDeletion,
     },
   ];
+  const origin = formatOrigin(task.originListName && getListTitle(task.originListName));
   return (
     <View testID="archived-task-row" style={tw`min-h-16 flex-row items-center pl-5 pr-1`}>
       <View accessible style={tw`flex-1 py-2.5`}>
         <HighlightedText text={task.text} query={query} />
         <AppText variant="caption" color="textMuted">
-          {`${formatOrigin(task.originListName)} · ${formatRelativeDate(task.archivedAt, clock.now())}`}
+          {`${origin} · ${formatRelativeDate(task.archivedAt, clock.now())}`}
         </AppText>
       </View>
       <OverflowMenu label={`More actions for ${task.text}`} items={menuItems} />

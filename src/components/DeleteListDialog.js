@@ -1,4 +1,4 @@
-import { formatCount, quoteText } from '../helpers/formatting';
+import { formatCount, quoteListName } from '../helpers/formatting';
 import { useCommands } from '../hooks/useCommands';
 import { useCompletedCount, usePendingCount } from '../hooks/useRows';
 import { ConfirmationDialog } from './ConfirmationDialog';
@@ -11,7 +11,7 @@ export function DeleteListDialog({ list, onDeleted, onClose }) {
     completedCount > 0 ? `, along with ${formatCount(completedCount, 'completed task')}` : '';
   return (
     <ConfirmationDialog
-      title={`Delete ${quoteText(list.name)}?`}
+      title={`Delete ${quoteListName(list)}?`}
       message={`${formatCount(pendingCount, 'open task')} will be removed${completedClause}. Archived tasks stay in your archive.`}
       confirmLabel="Delete"
       onConfirm={() => {

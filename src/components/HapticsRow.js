@@ -1,12 +1,18 @@
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useTheme } from '../hooks/contexts';
 import { useDeviceField } from '../hooks/useSessionState';
 import { CardRow } from './CardRow';
 
+const THUMB_TRAVEL = 20;
+
 /** The whole row is the switch, which gives it a full-size target. */
 export function HapticsRow() {
-  const { colors } = useTheme();
+  const { tw } = useTheme();
   const [isEnabled, setIsEnabled] = useDeviceField('isHapticsEnabled');
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isEnabled ? THUMB_TRAVEL : 0, { duration: 140 }) }],
+  }));
   return (
     <CardRow
       hasDivider
@@ -17,12 +23,8 @@ export function HapticsRow() {
       label="Haptics"
       onPress={() => setIsEnabled(!isEnabled)}
     >
-      <View aria-hidden pointerEvents="none">
-        <Switch
-          value={isEnabled}
-          thumbColor={colors.switchThumb}
-          trackColor={{ true: colors.accent, false: colors.outline }}
-        />
+      <View style={tw`w-[50px] rounded-full p-0.5 bg-${isEnabled ? 'accent' : 'outline'}`}>
+        <Animated.View style={[tw`h-6.5 w-6.5 rounded-full bg-switchThumb`, thumbStyle]} />
       </View>
     </CardRow>
   );

@@ -46,7 +46,7 @@ export const TaskRow = memo(function TaskRow({ task, isDragged, onStartDrag, onT
     <View
       testID="task-row"
       style={[
-        tw`ml-2 mr-1 flex-row rounded-field bg-surface`,
+        tw`mx-2 flex-row rounded-field bg-surface`,
         isDragged && (isOverSidebar ? tw`opacity-30` : [tw`bg-surfaceRaised`, SHADOWS.raised]),
       ]}
     >
@@ -70,7 +70,7 @@ export const TaskRow = memo(function TaskRow({ task, isDragged, onStartDrag, onT
           {task.text}
         </AppText>
       </Touchable>
-      <View style={controlStyle}>
+      <View style={[tw`-mr-1`, controlStyle]}>
         <OverflowMenu label={`More actions for ${task.text}`} items={menuItems} />
       </View>
     </View>

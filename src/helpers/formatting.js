@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { subDays } from 'date-fns/subDays';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { MINUTE_MS, SECOND_MS } from './durations';
+import { getListTitle } from './listName';
 
 const MAX_QUOTED_GRAPHEMES = 40;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\u202A-\u202E\uFB1D-\uFDFF\uFE70-\uFEFC]/;
@@ -29,6 +30,10 @@ export function quoteText(text) {
       ? `${graphemes.slice(0, MAX_QUOTED_GRAPHEMES).join('').trimEnd()}…`
       : text;
   return `“${isolateDirection(shortText)}”`;
+}
+
+export function quoteListName(list) {
+  return quoteText(getListTitle(list.name));
 }
 
 export function formatDate(time) {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { formatChecklistText } from '../helpers/checklistText';
 import { AppError } from '../helpers/errors';
-import { formatCount, quoteText } from '../helpers/formatting';
+import { formatCount, quoteListName, quoteText } from '../helpers/formatting';
 import { getErrorMessage } from '../helpers/messages';
 import { isLiveRow } from '../helpers/rows';
 import { undoChanges } from '../store/actions/commit';
@@ -43,7 +43,7 @@ function createCommands({ store, snackbar }, sharing) {
 
   function moveTask(task, list) {
     const verb = isLiveRow(store.getList(task.listId)) ? 'Moved' : 'Restored';
-    const message = `${verb} ${quoteText(task.text)} to ${quoteText(list.name)}`;
+    const message = `${verb} ${quoteText(task.text)} to ${quoteListName(list)}`;
     offerUndo(tasks.moveTask(store, task.id, list.id), message);
   }
 
@@ -69,7 +69,7 @@ function createCommands({ store, snackbar }, sharing) {
     reorderTask: (task, previousId) =>
       runAction(() => tasks.reorderTask(store, task.id, previousId)),
     deleteList: (list) =>
-      runWithUndo(() => lists.deleteList(store, list.id), `Deleted ${quoteText(list.name)}`),
+      runWithUndo(() => lists.deleteList(store, list.id), `Deleted ${quoteListName(list)}`),
     deleteTask: (task) =>
       runWithUndo(() => tasks.deleteTask(store, task.id), `Deleted ${quoteText(task.text)}`),
     archiveTask: (task) =>
@@ -77,12 +77,12 @@ function createCommands({ store, snackbar }, sharing) {
     archiveCompletedTasks: (list) =>
       runWithUndo(
         () => tasks.archiveCompletedTasks(store, list.id),
-        `Archived ${formatCompletedCount(list)} from ${quoteText(list.name)}`,
+        `Archived ${formatCompletedCount(list)} from ${quoteListName(list)}`,
       ),
     uncheckAllTasks: (list) =>
       runWithUndo(
         () => tasks.reopenCompletedTasks(store, list.id),
-        `Unchecked ${formatCompletedCount(list)} in ${quoteText(list.name)}`,
+        `Unchecked ${formatCompletedCount(list)} in ${quoteListName(list)}`,
       ),
     hasOriginList: (task) => isLiveRow(store.getList(task.originListId)),
   };
