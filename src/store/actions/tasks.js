@@ -1,6 +1,6 @@
-import { partition } from 'es-toolkit/array';
+import { partition, sortBy } from 'es-toolkit/array';
 import { AppError, ErrorCode } from '../../helpers/errors';
-import { compareByPosition, getNextCompletedAt, getNextPosition } from '../../helpers/ordering';
+import { getNextCompletedAt, getNextPosition } from '../../helpers/ordering';
 import { LISTS, TASKS, deleteRow, editRow } from '../../helpers/rows';
 import { createTask, markArchived, markCompleted, markOpen } from '../../helpers/taskTransitions';
 import {
@@ -88,7 +88,8 @@ export function reopenTask(store, taskId) {
 
 /** Reopens the list's completed tasks, in the order that they had while they were open. */
 export function reopenCompletedTasks(store, listId) {
-  const tasks = [...store.getCompletedTasks(listId)].sort(compareByPosition);
+  // A task that is added after the last one is completed gets the same position.
+  const tasks = sortBy(store.getCompletedTasks(listId), ['position', 'createdAt']);
   return appendOpenTasks(store, listId, tasks);
 }
 
