@@ -31,3 +31,12 @@ export async function advanceTime(durationMs) {
 export function skipTime(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
 }
+
+/** Advances the fake timers until `condition()` is true, for at most `timeoutMs`. */
+export async function advanceUntil(condition, timeoutMs = 10_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (!condition()) {
+    if (Date.now() >= deadline) throw new Error(`The condition was not met in ${timeoutMs} ms.`);
+    await advanceTime(100);
+  }
+}

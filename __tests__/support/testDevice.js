@@ -4,19 +4,24 @@ import { createFakeStorage } from './fakeStorage';
 import { flushPromises } from './fakeTimers';
 
 /**
- * Starts the app's session on `createFakeServices(options)`. The result has each service, and the
- * current `session`, `store` and `sync`.
+ * Starts the app's session on `createFakeServices(options)`, with `serviceOverrides` applied. The
+ * result has each service, and the current `session`, `store` and `sync`.
  */
-export async function startDevice(options) {
+export async function startDevice(options, serviceOverrides) {
+  const services = { ...createFakeServices(options), ...serviceOverrides };
   const getWorkspace = () => device.session.state.getState().workspace;
+  let unsubscribeFromAuth;
 
-  async function launch(services) {
-    Object.assign(device, services, { session: createSession(services) });
+  async function launch(storage) {
+    const subscribe = (listener) => (unsubscribeFromAuth = services.auth.subscribe(listener));
+    device.storage = storage;
+    device.session = createSession({ ...services, storage, auth: { ...services.auth, subscribe } });
     await device.session.start();
     await flushPromises();
   }
 
   const device = {
+    ...services,
     get store() {
       return getWorkspace()?.store;
     },
@@ -28,19 +33,18 @@ export async function startDevice(options) {
     /** Stops the app without letting it write or send anything more. */
     kill() {
       device.storage.interruptAfter(0);
+      unsubscribeFromAuth?.();
       device.sync?.stop();
       device.store?.close();
     },
 
-    /** Kills the app and starts it again on what the storage holds. */
+    /** Kills the app and starts it again, by default on what the storage holds. */
     restart(storage = createFakeStorage({ initialValues: device.storage.getValues() })) {
       device.kill();
-      const { server, network, clock, createId, auth } = device;
-      const user = auth.getUser();
-      return launch(createFakeServices({ server, network, clock, createId, user, storage }));
+      return launch(storage);
     },
   };
 
-  await launch(createFakeServices(options));
+  await launch(services.storage);
   return device;
 }

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { MINUTE_MS } from '../../../src/helpers/durations';
 import { TEST_USER } from '../../support/fakeAuth';
@@ -29,6 +30,7 @@ function overrides(write, otherWrite) {
 export function createOracle(server) {
   const writesByRowId = new Map();
   const purgedRowIds = new Set();
+  // The writes whose acknowledgement is not yet saved.
   let unsettledWrites = [];
 
   const getServerRows = () => TABLES.flatMap((table) => server.getRows(TEST_USER.uid, table));
@@ -37,14 +39,15 @@ export function createOracle(server) {
   /** After a purge, an unacknowledged edit can return the row without the changes made elsewhere. */
   function applyPurge(rowId) {
     const writes = writesByRowId.get(rowId);
-    const isReturning = (write) => write.isEdit && !write.isAcknowledged;
-    if (!writes.some(isReturning)) return;
-    for (const write of writes) write.isVoidedByPurge ||= !isReturning(write);
+    if (!writes.some((write) => write.isEdit && unsettledWrites.includes(write))) return;
+    for (const write of writes) write.isVoidedByPurge ||= !write.isEdit || write.isAcknowledged;
   }
 
   function recordWrite({ device, action, previousRow, row }) {
     const earlierWrites = writesByRowId.get(row.id) ?? [];
-    const registers = pick(readRegisters(row), findWrittenRegisters(previousRow, row));
+    const isUndoOfPurgedRow = !previousRow && earlierWrites.length > 0;
+    const registerNames = isUndoOfPurgedRow ? ['isLive'] : findWrittenRegisters(previousRow, row);
+    const registers = pick(readRegisters(row), registerNames);
     const isReorder = REORDER_ACTIONS.includes(action);
     if (isReorder) delete registers.isLive;
     // Deleting a list need not override a change of its task that the device had not seen.
@@ -98,14 +101,16 @@ export function createOracle(server) {
       }
     },
 
-    /** The device's storage has worked since its last action, so its writes must not be lost. */
-    recordSave(device) {
+    /** Follows each step. Unless its disk is full, a device has by then saved what it holds. */
+    recordProgress(device) {
       const pendingIds = new Set(device.store.getPendingEntries().map(({ row }) => row.id));
-      for (const write of unsettledWrites.filter((write) => write.device === device)) {
-        write.isSaved ||= !write.isInterrupted;
-        write.isAcknowledged = !pendingIds.has(write.rowId);
-      }
-      unsettledWrites = unsettledWrites.filter((write) => !write.isAcknowledged);
+      const writes = unsettledWrites.filter((write) => write.device === device);
+      for (const write of writes) write.isAcknowledged ||= !pendingIds.has(write.rowId);
+      if (device.isDiskFull) return;
+
+      for (const write of writes) write.isSaved ||= !write.isInterrupted;
+      const settledWrites = writes.filter((write) => !pendingIds.has(write.rowId));
+      unsettledWrites = difference(unsettledWrites, settledWrites);
     },
 
     recordCrash(device) {

@@ -59,7 +59,7 @@ async function runStep(world, step) {
 
   for (const device of world.devices) {
     if (device.hasCrashed) await restartAfterCrash(device, world.oracle);
-    else if (!device.isDiskFull) world.oracle.recordSave(device);
+    world.oracle.recordProgress(device);
   }
 }
 
@@ -73,7 +73,7 @@ export async function runSimulation(steps) {
   for (const { storage } of devices) storage.interruptAfter(Infinity);
   for (const device of devices) await removeFaults(device);
   await advanceTime(RECOVERY_TIME_MS);
-  for (const device of devices) oracle.recordSave(device);
+  for (const device of devices) oracle.recordProgress(device);
 
   for (const device of devices) assertConverged(device, server);
   oracle.assertOutcome();

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MINUTE_MS } from '../../../src/helpers/durations';
 import { setUpFakeTimers } from '../../support/fakeTimers';
 import { runSimulation } from './runSimulation';

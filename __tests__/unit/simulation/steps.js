@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { faults } from './faults';
 import { userActions } from './userActions';
 
