@@ -77,6 +77,11 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['firebase', 'firebase/*'] }] },
   },
   {
+    files: ['e2e/**'],
+    languageOptions: { globals: globals.browser },
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
     files: ['__tests__/**/*.js'],
     extends: [jestPlugin.configs['flat/recommended']],
     rules: {

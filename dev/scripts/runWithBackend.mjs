@@ -17,7 +17,7 @@ const ports = getPorts(process.env.PREVIEW_PORT ?? TEST_PREVIEW_PORT);
 async function startPreview(signal) {
   console.log('Building the preview…');
   const outputDirectory = path.join(getRunDirectory(ports), 'preview');
-  await execa('expo', ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory], {
+  await execa('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'], {
     cwd: ROOT_DIRECTORY,
     env: { EXPO_UNSTABLE_HEADLESS: '1' },
     preferLocal: true,

@@ -20,7 +20,7 @@ export function StackContainer({ isAnimated = true, children, ...props }) {
     ...(isAnimated && isMotionReduced && { animation: 'fade' }),
   };
   return (
-    <NavigationContainer theme={theme} {...props}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...props}>
       <Stack.Navigator screenOptions={screenOptions}>{children}</Stack.Navigator>
     </NavigationContainer>
   );
