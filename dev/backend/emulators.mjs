@@ -15,12 +15,13 @@ const START_TIMEOUT_SECONDS = 240;
 
 /**
  * Starts the Auth, Firestore and Functions emulators. With `dataDirectory`, they import their data
- * from it and export to it on exit. Returns `{ logPath, waitUntilReady, stop }`.
+ * from it and export to it on exit. Returns `{ logPath, waitUntilReady, stop }`; `signal` cancels
+ * `waitUntilReady`.
  *
  * The CLI runs in its own process group, where no signal interrupts the export, and stops when the
  * pipe to its standard input closes. That also happens when this process is killed.
  */
-export async function startEmulators({ ports, host, dataDirectory }) {
+export async function startEmulators({ ports, host, dataDirectory, signal }) {
   await writeEmulatorConfig({ ports, host });
   const runDirectory = getRunDirectory(ports);
   const logPath = path.join(runDirectory, 'emulators.log');
@@ -35,7 +36,7 @@ export async function startEmulators({ ports, host, dataDirectory }) {
     'emulators:exec',
     `--project=${PROJECT_ID}`,
     '--only=auth,firestore,functions',
-    ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+    ...(dataDirectory ? [`--import=${dataDirectory}`, `--export-on-exit=${dataDirectory}`] : []),
     `node "${holdScript}" ${READY_FILE_NAME}`,
   ];
   const cli = execa('firebase', cliArguments, {
@@ -55,6 +56,7 @@ export async function startEmulators({ ports, host, dataDirectory }) {
   async function waitUntilReady() {
     await waitUntil(
       () => {
+        signal.throwIfAborted();
         if (cli.exitCode !== null) throw new Error(`The emulators failed to start: see ${logPath}`);
         return existsSync(path.join(runDirectory, READY_FILE_NAME));
       },

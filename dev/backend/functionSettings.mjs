@@ -1,6 +1,9 @@
 import { generateKeyPairSync } from 'node:crypto';
 
-/** Returns a local value for every param in functions/params.js. The emulator ignores defaults. */
+/**
+ * Returns a local value for every param in functions/params.js. The emulator would prompt for a
+ * missing one, even if it has a default.
+ */
 export function createFunctionParams(ports) {
   return {
     SMTP_HOST: '127.0.0.1',

@@ -12,6 +12,7 @@ import { checkPrerequisites } from './prerequisites.mjs';
 export async function runBackend({ ports, host = '127.0.0.1', dataDirectory, onEmail }, runTask) {
   Object.assign(process.env, getEnvironment(ports));
   const controller = new AbortController();
+  const { signal } = controller;
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signalName, () => controller.abort());
   }
@@ -19,19 +20,23 @@ export async function runBackend({ ports, host = '127.0.0.1', dataDirectory, onE
   let emulators;
   try {
     await checkPrerequisites(ports);
+    signal.throwIfAborted();
     console.log('Starting the Firebase emulators…');
     await startInbox(ports, onEmail);
     await startAppleStub(ports.appleStub);
-    emulators = await startEmulators({ ports, host, dataDirectory });
+    emulators = await startEmulators({ ports, host, dataDirectory, signal });
     const { logPath, waitUntilReady } = emulators;
-    process.exitCode = await runTask({ signal: controller.signal, logPath, waitUntilReady });
+    process.exitCode = await runTask({ signal, logPath, waitUntilReady });
   } catch (error) {
-    if (!controller.signal.aborted) console.error(error.message);
+    if (!signal.aborted) console.error(error.message);
     process.exitCode = 1;
   }
 
   controller.abort();
-  await emulators?.stop();
+  if (emulators) {
+    console.log('Stopping the emulators…');
+    await emulators.stop();
+  }
   process.exit();
 }
 

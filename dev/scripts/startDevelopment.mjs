@@ -39,7 +39,6 @@ await runBackend(backendOptions, async ({ signal, logPath, waitUntilReady }) => 
   if (!(await hasAccount(DEMO_EMAIL))) {
     await seedAccount({ email: DEMO_EMAIL, ...createSampleData() });
   }
-  signal.throwIfAborted();
   printInstructions(logPath);
 
   const expoArguments = ['--port', String(ports.preview), options.lan ? '--lan' : '--localhost'];
@@ -50,6 +49,5 @@ await runBackend(backendOptions, async ({ signal, logPath, waitUntilReady }) => 
     cancelSignal: signal,
     reject: false,
   });
-  console.log('Saving the data and stopping the emulators…');
   return signal.aborted ? 0 : (expo.exitCode ?? 1);
 });

@@ -15,7 +15,7 @@ const requestSchema = z.object({
   email: z.string().trim().toLowerCase().max(254).pipe(z.email()),
 });
 
-/** Emails a sign-in code. Never looks up the account, so the reply cannot reveal that one exists. */
+/** Emails a sign-in code. It never looks up the account, so its reply reveals none. */
 export const requestEmailCode = onCall(
   { secrets: [emailCodeKey, smtpPassword] },
   async ({ data, rawRequest }) => {

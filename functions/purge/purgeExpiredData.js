@@ -30,7 +30,6 @@ export const purgeExpiredData = onSchedule(
   { schedule: 'every day 03:00', timeoutSeconds: 1800, retryCount: 3 },
   async () => {
     const deletedCounts = {
-      // Tasks go before lists, so that an interrupted purge leaves no task without its list.
       tasks: await deleteQueryResults(queryExpiredTombstones('tasks')),
       lists: await deleteQueryResults(queryExpiredTombstones('lists')),
       emailCodes: await deleteQueryResults(queryExpiredDocuments(emailCodes)),
