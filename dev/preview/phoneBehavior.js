@@ -1,5 +1,6 @@
-import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, Dimensions, Keyboard, TextInput } from 'react-native';
 
+const DEFAULT_FONT_SIZE = 16;
 const TOUCH_SLOP = 10;
 
 /** Escape acts as Android's Back: the newest handler that returns true consumes it. */
@@ -82,14 +83,25 @@ function cancelPressOnDrag() {
   });
 }
 
+/** The browser's font size setting acts as the system's. */
+function emulateSystemFontSize() {
+  const fontScale =
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
+  const applyFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  applyFontScale();
+  Dimensions.addEventListener('change', applyFontScale);
+}
+
 /** Supplies what a phone has and react-native-web lacks. */
 export function emulatePhoneBehavior() {
   emulateBackButton();
   emulateLayoutEvents();
   emulateFocus();
   cancelPressOnDrag();
+  emulateSystemFontSize();
   // BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
   TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  Keyboard.metrics = () => undefined;
   // react-native-web always reports a screen reader.
   AccessibilityInfo.isScreenReaderEnabled = async () => false;
 }

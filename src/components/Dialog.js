@@ -32,19 +32,19 @@ export function Dialog({
   const buttonStyle = [tw`min-h-12 grow`, { flexBasis: 110 * textScale }];
   return (
     <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={dismiss}
       entering={ENTERING_ANIMATION}
       style={tw`absolute inset-0 items-center justify-center bg-scrim px-7 py-12`}
     >
       <Pressable aria-hidden tabIndex={-1} style={tw`absolute inset-0`} onPress={dismiss} />
       <View
         role="alertdialog"
-        aria-modal
         aria-label={title}
         style={[
           tw`max-h-full w-full max-w-100 rounded-sheet bg-surfaceRaised p-5`,
           SHADOWS.floating,
         ]}
-        onAccessibilityEscape={dismiss}
       >
         <ScrollView alwaysBounceVertical={false} style={tw`grow-0`}>
           <AppText role="heading" variant="heading">

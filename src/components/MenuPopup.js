@@ -9,6 +9,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const ANIMATION_MS = 120;
+// iOS dismisses a share sheet along with the menu's Modal, so an item runs once that has gone.
+const MODAL_DISMISSAL_MS = 100;
 
 /** The open menu of an OverflowMenu, aligned with the trailing edge of its button. */
 export function MenuPopup({ label, items, onClose }) {
@@ -31,6 +33,7 @@ export function MenuPopup({ label, items, onClose }) {
         onRequestClose={onClose}
       >
         <View
+          collapsable={false}
           role="menu"
           aria-label={label}
           style={[tw`py-1.5`, { width }]}
@@ -46,7 +49,7 @@ export function MenuPopup({ label, items, onClose }) {
                 style={tw`flex-row items-center gap-3.5 px-4 py-1`}
                 onPress={() => {
                   onClose();
-                  item.onPress();
+                  setTimeout(item.onPress, MODAL_DISMISSAL_MS);
                 }}
               >
                 <Icon name={item.icon} size={21} color={color} />

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { TASK_TEXT_LIMITS } from '../helpers/validation';
 import { useTheme } from '../hooks/contexts';
@@ -17,15 +17,18 @@ export function QuickEntry({ listId, focusRequestId, onTaskAdded }) {
   const maxHeight = Math.max(48, useAvailableHeight() * 0.22);
   const { text, errorMessage, changeText, submitText } = useQuickEntry(listId, onTaskAdded);
   const inputRef = useRef(null);
+  const [initialFocusRequestId] = useState(focusRequestId);
 
+  // On Android, only `autoFocus` waits for a new view to be attached.
   useEffect(() => {
-    if (focusRequestId) inputRef.current.focus();
-  }, [focusRequestId]);
+    if (focusRequestId && focusRequestId !== initialFocusRequestId) inputRef.current.focus();
+  }, [focusRequestId, initialFocusRequestId]);
 
   return (
     <View style={tw`px-4 pb-2`}>
       <TextField
         ref={inputRef}
+        autoFocus={Boolean(initialFocusRequestId)}
         // A single-line input would drop the line breaks of a pasted list.
         multiline
         label="Add a task"

@@ -11,6 +11,17 @@ import { LAYOUT } from '../theme';
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const MAX_HEIGHT_RATIO = 0.85;
 
+// The library's own background and handle are screen-reader stops that do nothing.
+function SheetBackground({ style }) {
+  const { tw } = useTheme();
+  return <View pointerEvents="none" style={[style, tw`rounded-t-sheet bg-surface`]} />;
+}
+
+function SheetHandle() {
+  const { tw } = useTheme();
+  return <View style={tw`my-2.5 h-[5px] w-10 self-center rounded-full bg-divider`} />;
+}
+
 /**
  * A bottom sheet as tall as its content. `controller` comes from `useSheet`. With `onDismiss`, Back
  * and the backdrop call it instead of closing the sheet, and it cannot be swiped away.
@@ -33,7 +44,7 @@ export function Sheet({ controller, label, onDismiss, children }) {
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       style={[tw`absolute inset-0`, { pointerEvents: isClosing ? 'none' : 'auto' }]}
       onAccessibilityEscape={dismiss}
@@ -52,8 +63,8 @@ export function Sheet({ controller, label, onDismiss, children }) {
         maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
         topInset={insets.top}
         style={{ marginHorizontal: Math.max(0, (width - LAYOUT.sheetWidth) / 2) }}
-        backgroundStyle={tw`rounded-b-none rounded-t-sheet bg-surface`}
-        handleIndicatorStyle={tw`h-[5px] w-10 bg-divider`}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         onClose={close}
       >
         {children}

@@ -45,6 +45,7 @@ export const TaskRow = memo(function TaskRow({ task, isDragged, onStartDrag, onT
   return (
     <View
       testID="task-row"
+      collapsable={false}
       style={[
         tw`mx-2 flex-row rounded-field bg-surface`,
         isDragged && (isOverSidebar ? tw`opacity-30` : [tw`bg-surfaceRaised`, SHADOWS.raised]),

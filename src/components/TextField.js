@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { useTheme } from '../hooks/contexts';
 import { Icon } from './Icon';
 
@@ -34,6 +34,8 @@ export function TextField({
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
+        selectionColor={Platform.OS === 'ios' ? colors.accent : colors.accentSoft}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

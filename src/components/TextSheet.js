@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isBlankText, isTextTooLong, isValidText } from '../helpers/validation';
 import { useTheme } from '../hooks/contexts';
@@ -39,10 +39,20 @@ export function TextSheet({
   const inputRef = useRef(null);
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState(null);
+  const [wasKeyboardVisible] = useState(() => Keyboard.isVisible());
   const isValid = isValidText(text, limits);
   const isChanged = text !== initialText;
 
-  useEffect(() => inputRef.current.focus(), []);
+  // The sheet learns the keyboard's height only from an event, so an open keyboard must reopen.
+  useEffect(() => {
+    if (!wasKeyboardVisible) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      subscription.remove();
+      inputRef.current.focus();
+    });
+    Keyboard.dismiss();
+    return () => subscription.remove();
+  }, [wasKeyboardVisible]);
 
   function closeSheet() {
     inputRef.current.blur();
@@ -100,6 +110,7 @@ export function TextSheet({
         <View style={tw`px-4`}>
           <TextField
             ref={inputRef}
+            autoFocus={!wasKeyboardVisible}
             Input={BottomSheetTextInput}
             value={text}
             isInvalid={Boolean(errorMessage) || isTextTooLong(text, limits)}

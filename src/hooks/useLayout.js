@@ -4,12 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '../theme';
 import { useTheme } from './contexts';
 
-// Android has no "will" events.
-const KEYBOARD_EVENTS =
-  Platform.OS === 'ios'
-    ? { show: 'keyboardWillShow', hide: 'keyboardWillHide' }
-    : { show: 'keyboardDidShow', hide: 'keyboardDidHide' };
-
 export function useIsSplitView() {
   const { width, height } = useWindowDimensions();
   return width >= LAYOUT.splitWidth && Math.min(width, height) >= LAYOUT.splitShorterSide;
@@ -18,11 +12,16 @@ export function useIsSplitView() {
 /** Returns how much of the window the keyboard covers. The window does not resize for it. */
 export function useKeyboardHeight() {
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(() => Keyboard.metrics()?.height ?? 0);
   useEffect(() => {
+    const handleShow = (event) => setHeight(event.endCoordinates.height);
+    const handleHide = () => setHeight(0);
+    // Android sends only the "did" events.
     const subscriptions = [
-      Keyboard.addListener(KEYBOARD_EVENTS.show, (event) => setHeight(event.endCoordinates.height)),
-      Keyboard.addListener(KEYBOARD_EVENTS.hide, () => setHeight(0)),
+      Keyboard.addListener('keyboardWillShow', handleShow),
+      Keyboard.addListener('keyboardDidShow', handleShow),
+      Keyboard.addListener('keyboardWillHide', handleHide),
+      Keyboard.addListener('keyboardDidHide', handleHide),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);

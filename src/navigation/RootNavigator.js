@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { AccountSwitchDialog } from '../components/AccountSwitchDialog';
 import { WorkspaceProvider } from '../components/WorkspaceProvider';
-import { useServices, useSession } from '../hooks/contexts';
+import { useServices, useSession, useTheme } from '../hooks/contexts';
 import { useQuickAddRequest } from '../hooks/useQuickAddRequest';
 import { useSessionState } from '../hooks/useSessionState';
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';
@@ -10,6 +11,7 @@ import { SignInNavigator } from './SignInNavigator';
 
 /** Chooses between sign-in and the account's lists. The splash screen stays until it can. */
 export function RootNavigator({ areFontsSettled }) {
+  const { tw } = useTheme();
   const { splashScreen } = useServices();
   const session = useSession();
   const { isLoaded, storageError, workspace, isReauthenticating, conflictingUser } =
@@ -26,7 +28,9 @@ export function RootNavigator({ areFontsSettled }) {
   if (!workspace) return <SignInNavigator />;
   return (
     <WorkspaceProvider key={workspace.store.uid} {...workspace}>
-      {isReauthenticating ? <SignInNavigator /> : <MainNavigator quickAdd={quickAdd} />}
+      <View collapsable={false} aria-hidden={conflictingUser !== null} style={tw`flex-1`}>
+        {isReauthenticating ? <SignInNavigator /> : <MainNavigator quickAdd={quickAdd} />}
+      </View>
       {conflictingUser && <AccountSwitchDialog user={conflictingUser} />}
     </WorkspaceProvider>
   );
