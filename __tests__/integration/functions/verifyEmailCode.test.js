@@ -82,11 +82,12 @@ describe('the code', () => {
     expect(outcomes).toEqual({ success: 1, expiredCode: 1 });
   });
 
+  // The emulator starts a process for each concurrent call, hence the longer timeout.
   test('gives 5 attempts to 20 parallel guesses', async () => {
     const guesses = Array.from({ length: 20 }, () => verifyCode(wrongRequest));
 
     expect(await countOutcomes(guesses)).toEqual({ wrongCode: 5, attemptsExhausted: 15 });
-  });
+  }, 180_000);
 
   test.each([
     ['missing', undefined],
