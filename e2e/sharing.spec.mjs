@@ -14,7 +14,7 @@ test('a shared list pastes into another list unchanged', async ({ openFirstList 
   const device = await openFirstList(OUTLINES);
 
   await device.selectListAction('Share list');
-  const [{ text }] = await device.getSharedItems();
+  const { text } = await device.waitForSharedItem();
   await device.pressButton('Back');
   await device.openList('Copy');
   await device.pasteText(text);
@@ -30,7 +30,7 @@ test('Export everything shares the lists and the archive while offline', async (
 
   await device.pressButton('Export everything');
 
-  const [{ fileName, content }] = await device.getSharedItems();
+  const { fileName, content } = await device.waitForSharedItem();
   expect(fileName).toMatch(/^Nextmost-\d{4}-\d\d-\d\d\.md$/);
   expect(content).toContain('## Groceries\n\n- [ ] Milk 🥛');
   expect(content).toContain('- Eggs (from Groceries, 2 Jan 2026)');

@@ -1,3 +1,4 @@
+import { PHONE } from './support/browser.mjs';
 import { createAccount, createTexts, expect, getServerTasks, test } from './support/fixtures.mjs';
 
 const OUTLINES = [{ name: 'Today', open: ['A', 'B', 'C'], completed: ['D'] }, { name: 'Work' }];
@@ -32,7 +33,9 @@ test('a drag past the completed tasks ends last among the open ones', async ({ o
 test('a drag to the edge scrolls the list', async ({ openFirstList }) => {
   const device = await openFirstList([{ name: 'Today', open: createTexts(30) }]);
 
-  await device.startDrag(device.getButton('Edit Task 1'), device.getButton('Edit Task 13'));
+  await device.startDrag(device.getButton('Edit Task 1'), device.getButton('Edit Task 12'));
+  // The list scrolls only if the finger is still moving towards the edge.
+  await device.page.mouse.move(PHONE.width / 2, PHONE.height - 5, { steps: 20 });
   await expect(device.getTask('Task 30')).toBeInViewport();
   await device.page.mouse.up();
 
@@ -58,7 +61,7 @@ for (const [message, performAction] of Object.entries(UNDOABLE_ACTIONS)) {
     const device = await openFirstList(OUTLINES);
     await performAction(device);
     await expect(device.snackbar).toContainText(message);
-    expect(await device.getTaskTexts()).not.toEqual(ORIGINAL_ORDER);
+    await expect.poll(() => device.getTaskTexts()).not.toEqual(ORIGINAL_ORDER);
 
     await device.pressButton('Undo');
 

@@ -201,8 +201,9 @@ export class Device {
     return this.page.evaluate((link) => window.nextmost.openLink(link), url);
   }
 
-  getSharedItems() {
-    return this.page.evaluate(() => window.nextmost.sharedItems);
+  async waitForSharedItem() {
+    const item = await this.page.waitForFunction(() => window.nextmost.sharedItems[0]);
+    return item.jsonValue();
   }
 }
 

@@ -44,11 +44,12 @@ export const test = baseTest.extend({
   openDevice: async ({ browser }, provide) => {
     const contexts = [];
     const pageErrors = [];
-    await provide(async (account, { path = '/', ...contextOptions } = {}) => {
+    await provide(async (account, { path = '/', preparePage, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       const device = new Device(await context.newPage());
       device.page.on('pageerror', (error) => pageErrors.push(error));
+      await preparePage?.(device.page);
       await device.page.goto(path);
       if (account) {
         await device.signInWith('Google', { email: account.email });
