@@ -1,5 +1,8 @@
+import assert from 'node:assert/strict';
 import { sortBy } from 'es-toolkit/array';
 import { getArchive } from '../../../src/store/archive';
+
+const TIMESTAMP_FIELDS = ['updatedAt', 'textUpdatedAt', 'stateUpdatedAt', 'positionUpdatedAt'];
 
 const getLiveRows = (rows) => rows.filter((row) => row.deletedAt === null);
 const getIds = (rows) => rows.map((row) => row.id);
@@ -38,16 +41,30 @@ export function assertMatchesServer({ store }, server) {
   const [lists, tasks] = ['lists', 'tasks'].map((table) => {
     const serverRows = sortBy(getLiveRows(server.getRows(store.uid, table)), ['id']);
     const localRows = getLiveRows(store.getEntries(table).map(({ row }) => row));
-    expect(sortBy(localRows, ['id'])).toEqual(serverRows);
+    assert.deepEqual(sortBy(localRows, ['id']), serverRows);
     return serverRows;
   });
-  expect(readView(store)).toEqual(deriveView(lists, tasks));
-  expect(store.getPendingChangeCount()).toBe(0);
-  expect(store.hasDamagedPages).toBe(false);
+  assert.deepEqual(readView(store), deriveView(lists, tasks));
+  assert.equal(store.getPendingChangeCount(), 0);
+  assert.equal(store.hasDamagedPages, false);
 }
 
 export function assertConverged(device, server) {
   assertMatchesServer(device, server);
-  expect(device.getStatus()).toBe('synced');
-  expect(device.store.state.getState().saveError).toBeNull();
+  assert.equal(device.getStatus(), 'synced');
+  assert.equal(device.store.state.getState().saveError, null);
+}
+
+/** Holds at every moment, because a sign-out discards whatever is not queued without a warning. */
+export function assertUnsentRowsAreQueued({ store }, server, purgedRowIds) {
+  for (const table of ['lists', 'tasks']) {
+    const serverRows = new Map(server.getRows(store.uid, table).map((row) => [row.id, row]));
+    for (const { row, pendingChange } of store.getEntries(table)) {
+      if (pendingChange || purgedRowIds.has(row.id)) continue;
+      const serverRow = serverRows.get(row.id);
+      if (!serverRow || TIMESTAMP_FIELDS.some((field) => row[field] > serverRow[field])) {
+        throw new Error(`Row ${row.id} has a change that is neither queued nor on the server.`);
+      }
+    }
+  }
 }

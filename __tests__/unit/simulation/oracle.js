@@ -91,6 +91,8 @@ export function createOracle(server) {
   }
 
   return {
+    purgedRowIds,
+
     /** Calls `runAction` and records each row that it changes on `device`. */
     recordAction(device, action, runAction) {
       const previousRows = getRowsById(device.store);

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../../src/helpers/durations';
 import { createFakeServer } from '../../support/fakeServer';
 import { advanceTime, resetFakeTimers } from '../../support/fakeTimers';
 import { startDevice } from '../../support/testDevice';
-import { assertConverged, assertMatchesServer } from './convergence';
+import { assertConverged, assertMatchesServer, assertUnsentRowsAreQueued } from './convergence';
 import { faults, removeFaults } from './faults';
 import { createOracle } from './oracle';
 import { DEVICE_COUNT } from './steps';
@@ -60,6 +60,7 @@ async function runStep(world, step) {
   for (const device of world.devices) {
     if (device.hasCrashed) await restartAfterCrash(device, world.oracle);
     world.oracle.recordProgress(device);
+    assertUnsentRowsAreQueued(device, world.server, world.oracle.purgedRowIds);
   }
 }
 

@@ -1,8 +1,14 @@
 import { createTaskRow } from '../../../dev/backend/rows.mjs';
-import { MINUTE_MS } from '../../../src/helpers/durations';
+import { DAY_MS, MINUTE_MS } from '../../../src/helpers/durations';
 import { completeTask, editTaskText } from '../../../src/store/actions/tasks';
 import { createRefusalError, interceptors } from '../../support/fakeNetwork';
-import { advanceTime, advanceUntil, setUpFakeTimers } from '../../support/fakeTimers';
+import {
+  advanceTime,
+  advanceUntil,
+  flushPromises,
+  setUpFakeTimers,
+  skipTime,
+} from '../../support/fakeTimers';
 import {
   addTexts,
   createTexts,
@@ -123,6 +129,31 @@ test('a pull fetches a write that committed after the previous pull began', asyn
   await device.sync.syncNow();
 
   expect(getOpenTexts(device.store, listId)).toContain('Tea');
+});
+
+test('a row that the listener reports during a full pull is kept', async () => {
+  device.network.setInterceptor(async ({ name, execute }) => {
+    const response = execute();
+    if (name === 'fetchRows' && response.rows[0]?.text) uploadTask('Tea');
+    await flushPromises();
+    return response;
+  });
+  skipTime(40 * DAY_MS);
+
+  completeTask(device.store, findTaskId(device.store, 'Milk'));
+  await advanceTime(1000);
+  await advanceUntil(() => device.getStatus() === 'synced');
+
+  expect(getOpenTexts(device.store, listId)).toEqual(['Eggs', 'Tea']);
+});
+
+test('a push waits for the storage write of its rows', async () => {
+  device.storage.interruptAfter(0);
+
+  addTexts(device.store, listId, ['Tea']);
+  await advanceTime(5000);
+
+  expect(getServerTexts(device)).toEqual(['Milk', 'Eggs']);
 });
 
 test('a pull corrects the time of a device whose clock is slow', async () => {
