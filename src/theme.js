@@ -56,20 +56,24 @@ const PALETTES = {
 
 // Android selects a weight by family name, so no style sets `fontWeight`.
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Poppins_600SemiBold };
+const [BODY_FONT, STRONG_FONT, HEADING_FONT] = Object.keys(FONT_ASSETS);
 
+// `growth` is the share of the text scale that a variant follows. As on iOS and Android, text that
+// is already large grows less.
 const TEXT_VARIANTS = {
-  brand: ['Poppins_600SemiBold', 40, 50],
-  title: ['Poppins_600SemiBold', 30, 38],
-  heading: ['Poppins_600SemiBold', 20, 28],
-  code: ['Inter_600SemiBold', 28, 36],
-  body: ['Inter_400Regular', 17, 23],
-  bodyStrong: ['Inter_600SemiBold', 17, 23],
-  note: ['Inter_400Regular', 15, 21],
-  noteStrong: ['Inter_600SemiBold', 15, 21],
-  caption: ['Inter_400Regular', 14, 19],
-  captionStrong: ['Inter_600SemiBold', 14, 19],
-  pill: ['Inter_600SemiBold', 13, 17],
+  brand: { fontFamily: HEADING_FONT, fontSize: 40, lineHeight: 50, growth: 0.35 },
+  title: { fontFamily: HEADING_FONT, fontSize: 30, lineHeight: 38, growth: 0.35 },
+  heading: { fontFamily: HEADING_FONT, fontSize: 20, lineHeight: 28, growth: 0.7 },
+  code: { fontFamily: STRONG_FONT, fontSize: 28, lineHeight: 36, growth: 0.35 },
+  body: { fontFamily: BODY_FONT, fontSize: 17, lineHeight: 23 },
+  bodyStrong: { fontFamily: STRONG_FONT, fontSize: 17, lineHeight: 23 },
+  note: { fontFamily: BODY_FONT, fontSize: 15, lineHeight: 21 },
+  noteStrong: { fontFamily: STRONG_FONT, fontSize: 15, lineHeight: 21 },
+  caption: { fontFamily: BODY_FONT, fontSize: 14, lineHeight: 19 },
+  captionStrong: { fontFamily: STRONG_FONT, fontSize: 14, lineHeight: 19 },
+  pill: { fontFamily: STRONG_FONT, fontSize: 12.5, lineHeight: 17, growth: 0.3 },
 };
+const ICON_GROWTH = 0.3;
 
 export const TEXT_SIZES = {
   default: { label: 'Default', scale: 1 },
@@ -106,13 +110,21 @@ const getTailwind = memoize((colorScheme) =>
 /** `fontScale` is the system's font size, and `textSize` is a key of TEXT_SIZES. */
 export function createTheme({ colorScheme, fontScale, textSize }) {
   const textScale = Math.min(fontScale * TEXT_SIZES[textSize].scale, MAX_TEXT_SCALE);
+  const getScale = (growth) => 1 + (textScale - 1) * growth;
 
   function getTextStyle(variant, maxScale = MAX_TEXT_SCALE) {
-    const [fontFamily, fontSize, lineHeight] = TEXT_VARIANTS[variant];
-    const scale = Math.min(textScale, maxScale);
+    const { fontFamily, fontSize, lineHeight, growth = 1 } = TEXT_VARIANTS[variant];
+    const scale = Math.min(getScale(growth), maxScale);
     return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
   }
 
   const tw = getTailwind(colorScheme);
-  return { tw, colorScheme, colors: PALETTES[colorScheme], textScale, getTextStyle };
+  return {
+    tw,
+    colorScheme,
+    colors: PALETTES[colorScheme],
+    textScale,
+    iconScale: getScale(ICON_GROWTH),
+    getTextStyle,
+  };
 }

@@ -9,8 +9,8 @@ textarea {
 }
 
 /* Typing while a sheet slides in would otherwise scroll its container. */
-[role='dialog'] > div {
-  overflow: clip;
+[role='dialog'] div[style*='overflow'] {
+  overflow: clip !important;
 }
 
 * {

@@ -26,7 +26,8 @@ captureStates('settings', async ({ openDevice, capture }) => {
     await expect(device.getText('Error')).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [0] });
   await capture(device, 'settings-error');
-  await device.page.keyboard.press('Escape');
+  // The split view has no Back button and already shows the lists.
+  for (const backButton of await device.getButton('Back').all()) await backButton.click();
   await capture(device, 'lists-error');
 });
 

@@ -110,8 +110,10 @@ export class Device {
     return this.page.getByRole('button', { name: /^List actions for/ }).click();
   }
 
-  selectMenuItem(name) {
-    return this.page.getByRole('menuitem', { name, exact: true }).click();
+  async selectMenuItem(name) {
+    // The menu fades in while it grows, and it is still moving until it is opaque.
+    await expect(this.page.getByRole('menu').locator('../..')).toHaveCSS('opacity', '1');
+    await this.page.getByRole('menuitem', { name, exact: true }).click();
   }
 
   async selectRowAction(rowName, itemName) {

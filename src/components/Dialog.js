@@ -21,7 +21,7 @@ export function Dialog({
   onConfirm,
   onClose,
 }) {
-  const { tw, textScale } = useTheme();
+  const { tw } = useTheme();
   const dismiss = () => !isBusy && onClose();
   useBackHandler(dismiss);
   useEffect(() => {
@@ -29,24 +29,21 @@ export function Dialog({
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  const buttonStyle = [tw`min-h-12 grow`, { flexBasis: 110 * textScale }];
+  const buttonStyle = tw`min-h-12 min-w-[45%] max-w-full grow`;
   return (
     <Animated.View
       accessibilityViewIsModal
       onAccessibilityEscape={dismiss}
       entering={ENTERING_ANIMATION}
-      style={tw`absolute inset-0 items-center justify-center bg-scrim px-7 py-12`}
+      style={tw`absolute inset-0 items-center justify-center bg-scrim px-6 py-12`}
     >
       <Pressable aria-hidden tabIndex={-1} style={tw`absolute inset-0`} onPress={dismiss} />
       <View
         role="alertdialog"
         aria-label={title}
-        style={[
-          tw`max-h-full w-full max-w-100 rounded-sheet bg-surfaceRaised p-5`,
-          SHADOWS.floating,
-        ]}
+        style={[tw`max-h-full w-full max-w-100 rounded-sheet bg-surfaceRaised`, SHADOWS.floating]}
       >
-        <ScrollView alwaysBounceVertical={false} style={tw`grow-0`}>
+        <ScrollView alwaysBounceVertical={false} style={tw`grow-0`} contentContainerStyle={tw`p-5`}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
@@ -54,23 +51,23 @@ export function Dialog({
             {message}
           </AppText>
           <ErrorMessage message={errorMessage} style={tw`px-0`} />
+          <View style={tw`mt-5 flex-row flex-wrap gap-2.5`}>
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              disabled={isBusy}
+              style={buttonStyle}
+              onPress={onClose}
+            />
+            <Button
+              label={confirmLabel}
+              variant="danger"
+              isBusy={isBusy}
+              style={buttonStyle}
+              onPress={onConfirm}
+            />
+          </View>
         </ScrollView>
-        <View style={tw`mt-5 flex-row flex-wrap gap-2.5`}>
-          <Button
-            label={cancelLabel}
-            variant="secondary"
-            disabled={isBusy}
-            style={buttonStyle}
-            onPress={onClose}
-          />
-          <Button
-            label={confirmLabel}
-            variant="danger"
-            isBusy={isBusy}
-            style={buttonStyle}
-            onPress={onConfirm}
-          />
-        </View>
       </View>
     </Animated.View>
   );

@@ -19,7 +19,7 @@ export class ErrorBoundary extends Component {
     return (
       <FailureState
         title="Something went wrong"
-        message="Your lists are safe. Restart Nextmost to carry on."
+        message="Your lists are safe. Restart to carry on."
         actionLabel="Restart"
         onAction={this.restart}
       />

@@ -5,7 +5,7 @@ import { getListTitle } from '../helpers/listName';
 import { getReorderActionProps } from '../helpers/reorderActions';
 import { useTheme, useWorkspace } from '../hooks/contexts';
 import { useOpenOverlay } from '../hooks/useOverlays';
-import { useCompletedCount, useNextTaskText, usePendingCount } from '../hooks/useRows';
+import { useListSummary, usePendingCount } from '../hooks/useRows';
 import { useIsDropTarget } from '../hooks/useTaskDrag';
 import { SHADOWS } from '../theme';
 import { AppText } from './AppText';
@@ -32,8 +32,7 @@ export const ListRow = memo(function ListRow({
   const openOverlay = useOpenOverlay();
   const isDropTarget = useIsDropTarget(list.id);
   const pendingCount = formatNumber(usePendingCount(list.id));
-  const completedCount = useCompletedCount(list.id);
-  const summary = useNextTaskText(list.id) ?? (completedCount > 0 ? 'All done' : 'No tasks');
+  const summary = useListSummary(list.id);
   const title = getListTitle(list.name);
   const actions = [
     { label: 'Rename', icon: 'pencil', onPress: () => openOverlay(ListNameSheet, { list }) },

@@ -40,6 +40,11 @@ export function Screen({
                 {title}
               </AppText>
             )}
+            {isCompact && subtitle && (
+              <AppText variant="caption" color="textMuted" numberOfLines={1} maxScale={1.2}>
+                {subtitle}
+              </AppText>
+            )}
             {status}
           </View>
           {action}

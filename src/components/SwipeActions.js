@@ -27,7 +27,7 @@ export function SwipeActions({ items, children }) {
         }}
       >
         <Icon name={icon} size={20} color={color} />
-        <AppText variant="pill" color={color} maxScale={1.3}>
+        <AppText variant="pill" color={color}>
           {label}
         </AppText>
       </Touchable>

@@ -41,7 +41,7 @@ export function SyncPill({ onOpenSettings }) {
     >
       <View style={tw`flex-row items-center gap-1.5 rounded-2xl bg-${color}Soft px-2.5 py-1.5`}>
         <Icon name={icon} size={16} color={color} />
-        <AppText variant="pill" color={color} maxScale={1.2} style={tw`shrink`}>
+        <AppText variant="pill" color={color} style={tw`shrink`}>
           {label}
         </AppText>
       </View>

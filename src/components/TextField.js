@@ -11,14 +11,13 @@ export function TextField({
   trailingControl,
   isInvalid = false,
   variant = 'body',
-  maxScale,
   Input = TextInput,
   style,
   ...props
 }) {
   const { tw, colors, colorScheme, getTextStyle } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { lineHeight, ...fontStyle } = getTextStyle(variant, maxScale);
+  const { lineHeight, ...fontStyle } = getTextStyle(variant);
   return (
     <View
       style={tw.style(

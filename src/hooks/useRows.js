@@ -26,8 +26,14 @@ export const usePendingCount = (listId) =>
 export const useCompletedCount = (listId) =>
   useStoreQuery((store) => store.getCompletedTasks(listId).length);
 
-export const useNextTaskText = (listId) =>
-  useStoreQuery((store) => store.getOpenTasks(listId)[0]?.text);
+/** Returns the list's next task, or the reason why it has none. */
+export const useListSummary = (listId) =>
+  useStoreQuery((store) => {
+    const nextTask = store.getOpenTasks(listId)[0];
+    if (nextTask) return nextTask.text;
+    if (store.getSyncState().lastPulledAt === null) return 'Loading…';
+    return store.getCompletedTasks(listId).length > 0 ? 'All done' : 'No tasks';
+  });
 
 export const useTotalPendingCount = () =>
   useStoreQuery((store) => sumBy(store.getLists(), (list) => store.getOpenTasks(list.id).length));

@@ -34,7 +34,7 @@ export function ArchiveScreen({ onBack }) {
       <EmptyState
         icon="archive-outline"
         title="Archive is empty."
-        message="Tasks you archive wait here until you need them again."
+        message="Tasks that you archive are kept here."
       />
     );
   }

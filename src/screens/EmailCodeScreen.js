@@ -61,7 +61,6 @@ export function EmailCodeScreen({ onBack }) {
           label="Sign-in code"
           placeholder="0000 0000"
           variant="code"
-          maxScale={1.3}
           value={formatEmailCode(code)}
           isInvalid={error?.code === ErrorCode.WRONG_CODE}
           inputMode="numeric"

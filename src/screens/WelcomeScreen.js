@@ -18,7 +18,7 @@ import { useDeviceField } from '../hooks/useSessionState';
 
 /** The first screen, and the one that an expired session returns to with its data kept. */
 export function WelcomeScreen({ onContinueWithEmail }) {
-  const { tw } = useTheme();
+  const { tw, textScale } = useTheme();
   const paddingTop = useSafeAreaInsets().top;
   const session = useSession();
   const [account] = useDeviceField('account');
@@ -45,7 +45,7 @@ export function WelcomeScreen({ onContinueWithEmail }) {
     <ScrollContent style={[tw`w-full max-w-form self-center px-6`, { paddingTop }]}>
       <View style={tw`grow justify-center px-1 pb-14 pt-8`}>
         <Image aria-hidden source={appLogo} style={tw`mb-7 h-22 w-22`} />
-        <AppText role="heading" variant="brand" maxScale={1.4}>
+        <AppText role="heading" variant="brand">
           Nextmost
         </AppText>
         <AppText color="textMuted">Small lists. Always know what’s next.</AppText>
@@ -56,8 +56,11 @@ export function WelcomeScreen({ onContinueWithEmail }) {
         )}
       </View>
       <View style={tw`gap-3 pb-3`}>
-        <View style={tw`-mr-4 flex-row items-center`}>
-          <ErrorMessage message={getMessage()} style={tw`flex-1 pt-0`} />
+        <View style={tw`-mx-4 flex-row flex-wrap items-center`}>
+          <ErrorMessage
+            message={getMessage()}
+            style={[tw`shrink grow pl-5 pt-0`, { flexBasis: 220 * textScale }]}
+          />
           {error && <TextButton label="Retry" onPress={retryRequest} />}
         </View>
         <Button
