@@ -1,14 +1,24 @@
 import { isBlankText, splitLines } from './validation';
 
-const INDENTATION = /^[\s\u200B\u200E\u200F\u2060]*(?:>\s+)*/;
+// Chat apps pad their markers with invisible characters: WhatsApp writes "•\u2060  \u2060Milk".
+const PADDING = /[\s\u200B\u200E\u200F\u202A-\u202C\u2060]/.source;
+const INDENTATION = new RegExp(`^${PADDING}*(?:>\\s+)*`);
 const HEADING = /^#{1,6}(?:\s|$)/;
-const SEPARATOR = /^(?:[-*_=]\s*){3,}$|^```\w*$/;
+const SEPARATOR = /^(?:[-*_=—─]\s*){3,}$|^```\w*$/;
 
-// A character that can also start ordinary text ("-5 °C", "1.5 kg") is a marker only before a
-// space. Word pastes its bullets as U+F0B7, U+F0A7, or "o" and a tab.
-const SPACED_BULLET = /(?:[-*+–—→]|\d{1,4}[.)]|\(\d{1,4}\)|[a-z]\))(?:\s|$)|(?:o|[a-z]\.)\t/;
-const SYMBOL_BULLET = /[•◦‣⁃∙·・●○■▪▫▸►➢➤\uF0B7\uF0A7]\uFE0F?|\d\uFE0F?\u20E3/;
-const BULLET = new RegExp(`^(?:${SPACED_BULLET.source}|${SYMBOL_BULLET.source})\\s*`);
+const BULLET_PATTERNS = [
+  // These can also start ordinary text ("-5 °C", "1.5 kg"), so what follows them decides.
+  new RegExp(`(?:[-*+–—→]|\\d{1,4}[.)]|\\(\\d{1,4}\\)|[a-z]\\))(?=${PADDING}|$)`),
+  /(?:[-–]|\d{1,4}[.)])(?=\p{L})/u,
+  // Word pastes its symbol fonts as letters, and a tab after every marker.
+  /(?:[o§Øü]|[a-zA-Z][.)]|[ivxIVX]{2,5}\.|(?:\d{1,2}\.){2,4})\t/,
+  /[•◦‣⁃∙·・●○■▪▫▸►➢➤①-⑳\uF0A7\uF0B7\uF0D8\uF0FC]\uFE0F?/,
+  /\d\uFE0F?\u20E3|🔟|[\d０-９]{1,4}[、．）](?![\d０-９])/,
+];
+const BULLET = new RegExp(
+  `^(?:${BULLET_PATTERNS.map((pattern) => pattern.source).join('|')})${PADDING}*`,
+  'u',
+);
 
 // "[x](address)" is a Markdown link, not a checkbox.
 const CHECKED_BOX = /^(?:\[\s?[xXхХ✓✔]\s?\](?!\()|[☑☒✓✔✅]\uFE0F?)\s*/;

@@ -6,7 +6,7 @@ import { formatDate, formatOrigin } from './formatting';
 const INLINE_MARKUP = /[\\`*~[\]<>|$]|&(?=#?\w+;)|_(?![A-Za-z0-9])|(?<![A-Za-z0-9])_/g;
 const BLOCK_MARKER = /^[-+#]|(?<=^\d+)[.)](?=\s|$)|(?<=\s)#(?=#*$)/g;
 
-/** Makes `text` render as itself, never as a link, an image, HTML or emphasis. */
+/** Makes `text` render as itself, never as a labelled link, an image, HTML or emphasis. */
 export function escapeMarkdown(text) {
   return text.replace(INLINE_MARKUP, '\\$&').replace(BLOCK_MARKER, '\\$&');
 }

@@ -1,5 +1,6 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { formatChecklistLine } from './checklistText';
+import { formatChecklistLine, parseChecklistText } from './checklistText';
 import { SECOND_MS } from './durations';
 import { ErrorCode } from './errors';
 import { formatNumber } from './formatting';
@@ -27,14 +28,17 @@ export function isLateChange(text, submission, now) {
  */
 export function getSubmittedText(previousText, text) {
   const lines = splitLines(text);
-  if (lines.length <= splitLines(previousText).length) return null;
-  return lines.join('') === previousText ? previousText : text;
+  const previousLines = splitLines(previousText);
+  if (lines.length <= previousLines.length) return null;
+  return lines.join('') === previousLines.join('') ? previousText : text;
 }
 
 /** Formats the items that were not added, so that submitting them again gives the same items. */
 export function formatRemainingItems(items) {
-  const isChecklist = items.length > 1 && items.some((item) => item.isCompleted);
-  return items.map((item) => (isChecklist ? formatChecklistLine(item) : item.text)).join('\n');
+  const plainText = items.map((item) => item.text).join('\n');
+  // A single line is never parsed, so a marker would become part of its text.
+  if (items.length === 1 || isEqual(parseChecklistText(plainText), items)) return plainText;
+  return items.map(formatChecklistLine).join('\n');
 }
 
 export function getRejectionMessage({ invalidItems, overflowItems }) {

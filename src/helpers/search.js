@@ -2,14 +2,17 @@ import { deburr } from 'es-toolkit/string';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const NON_ASCII = /[^ -~]/;
-// Hebrew and Arabic vowel marks, the soft hyphen, zero-width and direction marks, emoji selectors.
-const IGNORED_CHARACTERS = /[\u05B0-\u05BC\u064B-\u0652\uFE0E\uFE0F]|[\u00AD\u200B\u200E\u200F]/g;
+// Hebrew points, and Arabic vowel marks, hamza and tatweel, which are rarely typed in a query.
+const OPTIONAL_MARKS = /[\u0591-\u05BD\u05BF\u05C1\u05C2\u05C7\u064B-\u0655\u0670]|\u0640/g;
+// Emoji selectors, the soft hyphen, and zero-width and direction marks.
+const INVISIBLE_CHARACTERS = /[\uFE0E\uFE0F]|[\u00AD\u200B\u200E\u200F\u2060]/g;
 
 /** Folds case, accents and typographic quotes. Marks that change a letter, as in かぎ, remain. */
 export function normalizeSearchText(text) {
   if (!NON_ASCII.test(text)) return text.toLowerCase();
   return deburr(text.normalize('NFKD').toLowerCase())
-    .replace(IGNORED_CHARACTERS, '')
+    .replace(OPTIONAL_MARKS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[‘’ʼ]/g, "'")
     .replace(/[“”„]/g, '"')
     .replace(/ς/g, 'σ')

@@ -9,11 +9,11 @@ export const MAX_PASTE_BYTES = 1_000_000;
 export const LIST_NAME_LIMITS = { maxGraphemes: 60, maxCodeUnits: 1000 };
 export const TASK_TEXT_LIMITS = { maxGraphemes: 500, maxCodeUnits: 8000 };
 
-// U+2800, the blank Braille pattern, draws nothing although it is neither a space nor ignorable.
-const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/u;
+// U+2800 is the blank Braille pattern, and U+FFFC is what remains of an image in pasted text.
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\u2800\uFFFC]/u;
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
-const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+const EMAIL_ADDRESS = /^[^\s@]+@[^\s@.]+(?:\.[^\s@.]+)+$/;
 
 export function isBlankText(text) {
   return !VISIBLE_CHARACTER.test(text);
