@@ -91,7 +91,7 @@ export const SHADOWS = {
 export const LAYOUT = {
   splitWidth: 700,
   splitShorterSide: 600,
-  sidebarWidth: 340,
+  sidebarWidth: 350,
   sheetWidth: 560,
 };
 

@@ -39,7 +39,9 @@ export function SyncPill({ onOpenSettings }) {
       style={tw`shrink justify-center`}
       onPress={pillName === 'signInRequired' ? startReauthentication : onOpenSettings}
     >
-      <View style={tw`flex-row items-center gap-1.5 rounded-2xl bg-${color}Soft px-2.5 py-1.5`}>
+      <View
+        style={tw`min-h-7.5 flex-row items-center gap-1.5 rounded-2xl bg-${color}Soft px-2.5 py-0.5`}
+      >
         <Icon name={icon} size={16} color={color} />
         <AppText variant="pill" color={color} style={tw`shrink`}>
           {label}

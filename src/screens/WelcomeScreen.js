@@ -59,7 +59,7 @@ export function WelcomeScreen({ onContinueWithEmail }) {
         <View style={tw`-mx-4 flex-row flex-wrap items-center`}>
           <ErrorMessage
             message={getMessage()}
-            style={[tw`shrink grow pl-5 pt-0`, { flexBasis: 220 * textScale }]}
+            style={[tw`shrink grow pl-5 pr-4 pt-0`, { flexBasis: 220 * textScale }]}
           />
           {error && <TextButton label="Retry" onPress={retryRequest} />}
         </View>
