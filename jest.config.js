@@ -21,8 +21,10 @@ function createComponentProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/components/**/*.test.js'],
-    resolver: 'react-native-worklets/jest/resolver.js',
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.js$'] : [],
+    resolver: '<rootDir>/__tests__/components/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/components/support/setup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };
 }
