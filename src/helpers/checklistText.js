@@ -4,7 +4,7 @@ import { isBlankText, splitLines } from './validation';
 const PADDING = /[\s\u200B\u200E\u200F\u202A-\u202C\u2060]/.source;
 const INDENTATION = new RegExp(`^${PADDING}*(?:>\\s+)*`);
 const HEADING = /^#{1,6}(?:\s|$)/;
-const SEPARATOR = /^(?:[-*_=—─]\s*){3,}$|^```\w*$/;
+const SEPARATOR = /^(?:[-*_=—─]\s*){3,}$|^```\w*\s*$/;
 
 const BULLET_PATTERNS = [
   // These can also start ordinary text ("-5 °C", "1.5 kg"), so what follows them decides.
@@ -26,7 +26,7 @@ const UNCHECKED_BOX = /^(?:\[\s*\](?!\()|(?:[☐□◻⬜❏]|🔲)\uFE0F?)\s*/;
 
 /** Removes at most one bullet and one checkbox, so that a task may itself begin with either. */
 function parseLine(line) {
-  const content = line.replace(BULLET, '');
+  const content = line.replace(BULLET, '').trimEnd();
   const isCompleted = CHECKED_BOX.test(content);
   return { text: content.replace(isCompleted ? CHECKED_BOX : UNCHECKED_BOX, ''), isCompleted };
 }
@@ -40,7 +40,7 @@ export function parseChecklistText(text) {
   if (lines.length === 1) return [{ text: lines[0].trim(), isCompleted: false }];
 
   return lines
-    .map((line) => line.replace(INDENTATION, '').trimEnd())
+    .map((line) => line.replace(INDENTATION, ''))
     .filter((line) => !HEADING.test(line) && !SEPARATOR.test(line))
     .map(parseLine)
     .filter((item) => !isBlankText(item.text));

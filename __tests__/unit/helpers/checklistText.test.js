@@ -100,12 +100,20 @@ describe('parseChecklistText', () => {
     expect(parsePastedLine(line)).toEqual([createOpenItem(text)]);
   });
 
-  it.each(['# Groceries', '  ### Dairy', '---', '* * *', '———', '```md', '-', '- [ ]', '\uFFFC'])(
-    'skips %j',
-    (line) => {
-      expect(parsePastedLine(line)).toEqual([]);
-    },
-  );
+  it.each([
+    '# Groceries',
+    '  ### Dairy',
+    '---',
+    '* * *',
+    '———',
+    '```md ',
+    'o\t',
+    '-',
+    '- [ ]',
+    '\uFFFC',
+  ])('skips %j', (line) => {
+    expect(parsePastedLine(line)).toEqual([]);
+  });
 
   it.each(['- Milk', '- [x] Milk', '# Groceries', '2. Floor', '---'])(
     'only trims the single line %j',
