@@ -45,9 +45,7 @@ export function createOracle(server) {
 
   function recordWrite({ device, action, previousRow, row }) {
     const earlierWrites = writesByRowId.get(row.id) ?? [];
-    const isUndoOfPurgedRow = !previousRow && earlierWrites.length > 0;
-    const registerNames = isUndoOfPurgedRow ? ['isLive'] : findWrittenRegisters(previousRow, row);
-    const registers = pick(readRegisters(row), registerNames);
+    const registers = pick(readRegisters(row), findWrittenRegisters(previousRow, row));
     const isReorder = REORDER_ACTIONS.includes(action);
     if (isReorder) delete registers.isLive;
     // Deleting a list need not override a change of its task that the device had not seen.
@@ -95,7 +93,9 @@ export function createOracle(server) {
 
     /** Calls `runAction` and records each row that it changes on `device`. */
     recordAction(device, action, runAction) {
-      const previousRows = getRowsById(device.store);
+      // Undo starts from the row that its action left if the device has dropped that row since.
+      const undoableRows = device.undoableChanges.map(({ changedRow: row }) => [row.id, row]);
+      const previousRows = new Map([...undoableRows, ...getRowsById(device.store)]);
       runAction();
       for (const [id, row] of getRowsById(device.store)) {
         const previousRow = previousRows.get(id);
