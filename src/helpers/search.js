@@ -25,27 +25,27 @@ export function getSearchTerms(query) {
 
 /** True if `text` contains every word of `query`, in any order. */
 export function matchesSearchQuery(text, query) {
-  return createTaskSearch([{ text }])(query).length === 1;
+  return searchTasks([{ text }], query).length === 1;
 }
 
 // `normalize` is slow on Android. Rows are immutable, so each is normalized once.
 const searchTextByTask = new WeakMap();
 
 function getSearchText(task) {
-  if (!searchTextByTask.has(task)) searchTextByTask.set(task, normalizeSearchText(task.text));
-  return searchTextByTask.get(task);
+  let searchText = searchTextByTask.get(task);
+  if (searchText === undefined) {
+    searchText = normalizeSearchText(task.text);
+    searchTextByTask.set(task, searchText);
+  }
+  return searchText;
 }
 
-/** Returns a function from a query to the matching `tasks`, in their given order. */
-export function createTaskSearch(tasks) {
-  const entries = tasks.map((task) => ({ task, searchText: getSearchText(task) }));
-  return (query) =>
-    getSearchTerms(query)
-      .reduce(
-        (matches, term) => matches.filter((entry) => entry.searchText.includes(term)),
-        entries,
-      )
-      .map((entry) => entry.task);
+/** Returns the `tasks` that match `query`, in their given order. An empty query costs nothing. */
+export function searchTasks(tasks, query) {
+  return getSearchTerms(query).reduce(
+    (matches, term) => matches.filter((task) => getSearchText(task).includes(term)),
+    tasks,
+  );
 }
 
 /** Splits `text` into `[{ text, isMatch }]` runs of whole graphemes, for highlighting `query`. */

@@ -38,8 +38,7 @@ function createCommands({ store, snackbar }, sharing) {
   }
 
   const runWithUndo = (action, message) => runAction(() => offerUndo(action(), message));
-  const formatCompletedCount = (list) =>
-    formatCount(store.getCompletedTasks(list.id).length, 'task');
+  const formatCompletedCount = (list) => formatCount(store.getCompletedTaskCount(list.id), 'task');
 
   function moveTask(task, list) {
     const verb = isLiveRow(store.getList(task.listId)) ? 'Moved' : 'Restored';

@@ -20,11 +20,10 @@ export const useOpenTasks = (listId) => useStoreQuery((store) => store.getOpenTa
 export const useCompletedTasks = (listId) =>
   useStoreQuery((store) => store.getCompletedTasks(listId));
 
-export const usePendingCount = (listId) =>
-  useStoreQuery((store) => store.getOpenTasks(listId).length);
+export const usePendingCount = (listId) => useStoreQuery((store) => store.getOpenTaskCount(listId));
 
 export const useCompletedCount = (listId) =>
-  useStoreQuery((store) => store.getCompletedTasks(listId).length);
+  useStoreQuery((store) => store.getCompletedTaskCount(listId));
 
 /** Returns the list's next task, or the reason why it has none. */
 export const useListSummary = (listId) =>
@@ -32,11 +31,11 @@ export const useListSummary = (listId) =>
     const nextTask = store.getOpenTasks(listId)[0];
     if (nextTask) return nextTask.text;
     if (store.getSyncState().lastPulledAt === null) return 'Loading…';
-    return store.getCompletedTasks(listId).length > 0 ? 'All done' : 'No tasks';
+    return store.getCompletedTaskCount(listId) > 0 ? 'All done' : 'No tasks';
   });
 
 export const useTotalPendingCount = () =>
-  useStoreQuery((store) => sumBy(store.getLists(), (list) => store.getOpenTasks(list.id).length));
+  useStoreQuery((store) => sumBy(store.getLists(), (list) => store.getOpenTaskCount(list.id)));
 
 export const useUnsentChangeCount = () => useStoreQuery((store) => store.getPendingChangeCount());
 

@@ -42,7 +42,7 @@ export function useScrollToTask(rows) {
 
   const revealTask = useCallback(
     (task) => {
-      const index = store.getOpenTasks(task.listId).length - 1;
+      const index = store.getOpenTaskCount(task.listId) - 1;
       const distance = Math.abs(index - (visibleItems.current.at(-1)?.index ?? 0));
       if (distance <= MAX_SCROLL_ROW_COUNT) setTargetId(task.id);
       else snackbar.showNotice(`Added ${quoteText(task.text)}`);

@@ -7,7 +7,7 @@ import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';
 import { formatCount, formatNumber } from '../helpers/formatting';
-import { createTaskSearch } from '../helpers/search';
+import { searchTasks } from '../helpers/search';
 import { useTheme } from '../hooks/contexts';
 import { useListBottomPadding } from '../hooks/useLayout';
 import { useArchive } from '../hooks/useRows';
@@ -20,8 +20,7 @@ export function ArchiveScreen({ onBack }) {
   const tasks = useArchive();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery).trim();
-  const searchTasks = useMemo(() => createTaskSearch(tasks), [tasks]);
-  const matches = useMemo(() => searchTasks(query), [searchTasks, query]);
+  const matches = useMemo(() => searchTasks(tasks, query), [tasks, query]);
   const renderRow = useCallback(
     ({ item }) => <ArchivedTaskRow task={item} query={query} />,
     [query],

@@ -79,5 +79,12 @@ export function createPagedTable(onPageChange) {
     if (entryCount > pageIndexById.size) removeDuplicates();
   }
 
-  return { loadPages, getEntry, getEntries: () => pages.flat(), putEntry, removeEntry };
+  return {
+    loadPages,
+    getEntry,
+    getEntries: () => pages.flat(),
+    forEachEntry: (visitEntry) => pages.forEach((page) => page.forEach(visitEntry)),
+    putEntry,
+    removeEntry,
+  };
 }

@@ -47,6 +47,8 @@ export function createRowIndex() {
       getArchivedTasks: archivedTasks.getRows,
       getOpenTasks,
       getCompletedTasks,
+      getOpenTaskCount: (listId) => getTaskGroups(listId).open.getCount(),
+      getCompletedTaskCount: (listId) => getTaskGroups(listId).completed.getCount(),
       getTasks,
       getOrphanTasks,
     },

@@ -16,10 +16,10 @@ export function createRowStore(storedPagesByTable, { onPageChange, onChange }) {
     pagedTables[table] = createPagedTable((...args) => onPageChange(table, ...args));
     pagedTables[table].loadPages(storedPagesByTable[table]);
     pendingIds[table] = new Set();
-    for (const { row, pendingChange } of pagedTables[table].getEntries()) {
+    pagedTables[table].forEachEntry(({ row, pendingChange }) => {
       rowIndex.addRow(table, row);
       if (pendingChange) pendingIds[table].add(row.id);
-    }
+    });
   }
 
   const getEntry = (table, id) => pagedTables[table].getEntry(id);

@@ -1,4 +1,4 @@
-import { createTaskSearch, matchesSearchQuery, splitByMatches } from '../../../src/helpers/search';
+import { matchesSearchQuery, searchTasks, splitByMatches } from '../../../src/helpers/search';
 
 describe('matchesSearchQuery', () => {
   it.each([
@@ -56,11 +56,11 @@ describe('matchesSearchQuery', () => {
   });
 });
 
-describe('createTaskSearch', () => {
+describe('searchTasks', () => {
   it('returns the matching tasks in their given order', () => {
     const tasks = [{ text: 'Eggplant' }, { text: 'Milk' }, { text: 'Eggs' }];
 
-    expect(createTaskSearch(tasks)('egg')).toEqual([{ text: 'Eggplant' }, { text: 'Eggs' }]);
+    expect(searchTasks(tasks, 'egg')).toEqual([{ text: 'Eggplant' }, { text: 'Eggs' }]);
   });
 });
 

@@ -19,7 +19,7 @@ import {
 
 /** Two devices can together exceed the limit; the capacity is then 0. */
 function getRemainingCapacity(store, listId) {
-  const taskCount = store.getOpenTasks(listId).length + store.getCompletedTasks(listId).length;
+  const taskCount = store.getOpenTaskCount(listId) + store.getCompletedTaskCount(listId);
   return Math.max(0, MAX_TASKS_PER_LIST - taskCount);
 }
 
