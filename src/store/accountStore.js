@@ -20,6 +20,8 @@ export async function openAccountStore({ storage, clock, createId }, uid) {
   }));
   const drafts = createStore(() => storedData.drafts);
 
+  let isWriteRequired = false;
+
   const writer = createStorageWriter(storage, (saveError) => {
     if (saveError !== state.getState().saveError) state.setState({ saveError });
   });
@@ -52,6 +54,17 @@ export async function openAccountStore({ storage, clock, createId }, uid) {
     });
   }
 
+  /**
+   * Waits for the storage write. With a full disk the server is the only safe copy, so a failure
+   * stops a push only after `requireWriteBeforePush`.
+   */
+  async function prepareForPush() {
+    await writer.flush();
+    const { saveError } = state.getState();
+    if (saveError && isWriteRequired) throw saveError;
+    isWriteRequired = false;
+  }
+
   /** Returns the device time, corrected to the server's clock. */
   const getNow = () => clock.now() + getSyncState().clockOffset;
 
@@ -73,6 +86,10 @@ export async function openAccountStore({ storage, clock, createId }, uid) {
     updateSyncState,
     getDraft: (listId) => drafts.getState()[listId] ?? '',
     setDraft,
+    requireWriteBeforePush() {
+      isWriteRequired = true;
+    },
+    prepareForPush,
     flushWrites: writer.flush,
     close: writer.close,
   };

@@ -41,6 +41,8 @@ function clampPendingRows(store, maxTimestamp) {
     return row === entry.row ? [] : { ...entry, row };
   });
   store.putEntries(entries);
+  // After a restart an unstored clamp would repeat, to a later time that overrides newer edits.
+  if (entries.length > 0) store.requireWriteBeforePush();
 }
 
 /** A row that the server lacks was purged, unless this device has yet to upload an edit of it. */

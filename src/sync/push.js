@@ -51,8 +51,7 @@ function settlePendingChanges(store, sentEntries, getNextChange) {
 
 /** Sends the current version of the rows in `batch`. Returns a possible refusal, or null. */
 async function sendBatch(store, remote, batch) {
-  // This also resolves when the write fails: with a full disk, the server is the only safe copy.
-  await store.flushWrites();
+  await store.prepareForPush();
   const entries = batch
     .map(({ table, row }) => ({ table, ...store.getEntry(table, row.id) }))
     .filter((entry) => entry.pendingChange);

@@ -6,7 +6,7 @@ const OFFLINE_CODES = [ErrorCode.UNREACHABLE, ErrorCode.TIMEOUT];
 
 /**
  * Derives the status from the outcomes of syncs: 'synced', 'syncing', 'offline', 'error' or
- * 'signInRequired'. The last three remain during a retry.
+ * 'signInRequired'. The last three remain when a retry starts.
  */
 export function createSyncStatus() {
   const state = createStore(() => ({
@@ -39,11 +39,17 @@ export function createSyncStatus() {
     }
   }
 
+  /** A response shows that the server is reachable again, long before a large pull ends. */
+  function recordProgress(pulledRowCount) {
+    const { status } = state.getState();
+    state.setState({ pulledRowCount, status: status === 'offline' ? 'syncing' : status });
+  }
+
   return {
     state,
     recordActivity,
     recordSuccess,
     recordFailure,
-    recordProgress: (pulledRowCount) => state.setState({ pulledRowCount }),
+    recordProgress,
   };
 }

@@ -190,6 +190,32 @@ describe('when the disk is full', () => {
 
     expect(getOpenTexts(device.store, listId)).toEqual(['Milk', 'Eggs', 'Tea']);
   });
+
+  test('a change by a fast clock is sent only after its clamp is stored', async () => {
+    device.clock.setSkew(DAY_MS);
+    addTexts(device.store, listId, ['Tea']);
+    await advanceTime(MINUTE_MS);
+    expect(getServerTexts(device)).not.toContain('Tea');
+
+    device.storage.setIsDiskFull(false);
+    await advanceUntil(() => device.getStatus() === 'synced', 2 * MINUTE_MS);
+
+    expect(getServerTexts(device)).toContain('Tea');
+  });
+});
+
+test('Offline ends with the first page of a pull', async () => {
+  device.network.setIsOnline(false);
+  await flushPromises();
+  let pageCount = 0;
+  device.network.setInterceptor((request) =>
+    request.name === 'fetchRows' && (pageCount += 1) > 1 ? interceptors.hang() : request.execute(),
+  );
+
+  device.network.setIsOnline(true);
+  await advanceTime(1000);
+
+  expect(device.getStatus()).toBe('syncing');
 });
 
 describe('when the listener keeps failing', () => {
