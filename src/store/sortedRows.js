@@ -1,25 +1,4 @@
-const MAX_INSERTED_ROW_COUNT = 16;
-
-function findInsertionIndex(sortedRows, row, compareRows) {
-  let lowIndex = 0;
-  let highIndex = sortedRows.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (compareRows(sortedRows[middleIndex], row) < 0) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
-}
-
-/** Inserts a few rows one by one, because Hermes's quicksort gains nothing from sorted input. */
-function combineRows(sortedRows, addedRows, compareRows) {
-  if (addedRows.length > MAX_INSERTED_ROW_COUNT) {
-    return sortedRows.concat(addedRows).sort(compareRows);
-  }
-  const rows = sortedRows.slice();
-  for (const row of addedRows) rows.splice(findInsertionIndex(rows, row, compareRows), 0, row);
-  return rows;
-}
+import { insertRows } from '../helpers/insertRows';
 
 /**
  * A set of immutable rows that is sorted when it is read, so that changing it takes constant time.
@@ -35,11 +14,7 @@ export function createSortedRows(compareRows) {
 
   function getRows() {
     if (addedRows.length > 0 || removedRows.size > 0) {
-      sortedRows = combineRows(
-        omitRemovedRows(sortedRows),
-        omitRemovedRows(addedRows),
-        compareRows,
-      );
+      sortedRows = insertRows(omitRemovedRows(sortedRows), omitRemovedRows(addedRows), compareRows);
       addedRows = [];
       removedRows.clear();
     }
