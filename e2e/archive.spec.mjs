@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.mjs';
+import { createTexts, expect, test } from './support/fixtures.mjs';
 
 const OUTLINES = [
   {
@@ -39,6 +39,17 @@ test('a search ignores accents and highlights the match', async ({ openLists }) 
 
   await expect(device.page.getByTestId('search-match')).toHaveText('Crème');
   await expect(device.getText('1 of 2 tasks')).toBeVisible();
+});
+
+test('a search starts at its first result', async ({ openLists }) => {
+  const archived = createTexts(60).map((text, index) => ({ text, archivedAt: Date.now() - index }));
+  const device = await openArchive(openLists, [{ name: 'Today', archived }]);
+  await device.getText('Task 20').scrollIntoViewIfNeeded();
+
+  await device.searchField.fill('task');
+
+  await expect(device.archivedTasks.first()).toBeInViewport();
+  await expect(device.searchField).toBeFocused();
 });
 
 test('"from" and the date keep their order around a right-to-left name', async ({ openLists }) => {

@@ -20,6 +20,7 @@ export function DraggableList({ rows, onDragStart, onDrop, contentContainerStyle
       initialNumToRender={14}
       itemLayoutAnimation={ROW_TRANSITION}
       cellAnimations={LIFTED_ROW_STYLE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[{ paddingBottom }, contentContainerStyle]}
       {...dragProps}

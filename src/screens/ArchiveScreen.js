@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { ArchivedTaskRow } from '../components/ArchivedTaskRow';
 import { EmptyState } from '../components/EmptyState';
@@ -25,6 +25,12 @@ export function ArchiveScreen({ onBack }) {
     ({ item }) => <ArchivedTaskRow task={item} query={query} />,
     [query],
   );
+
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function renderEmptyState() {
     if (query) return <EmptyState icon="search-outline" message="No archived tasks match." />;
@@ -71,12 +77,13 @@ export function ArchiveScreen({ onBack }) {
         />
       </View>
       <FlatList
+        ref={listRef}
         strictMode
         data={matches}
         renderItem={renderRow}
         initialNumToRender={12}
         windowSize={3}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
         ListEmptyComponent={renderEmptyState()}
