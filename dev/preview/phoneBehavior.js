@@ -2,6 +2,7 @@ import { AccessibilityInfo, BackHandler, Dimensions, Keyboard, TextInput } from 
 
 const DEFAULT_FONT_SIZE = 16;
 const TOUCH_SLOP = 10;
+const TRANSITION_SHEET_ID = 'ReanimatedCustomWebAnimationsStyle';
 
 /** Escape acts as Android's Back: the newest handler that returns true consumes it. */
 function emulateBackButton() {
@@ -53,6 +54,18 @@ function emulateLayoutEvents() {
   };
 }
 
+/**
+ * A phone starts the layout transitions of a commit together. In a browser, Reanimated inserts one
+ * row's keyframes and then measures the next row, so the document is restyled once for each row.
+ */
+function batchLayoutTransitions() {
+  const { insertRule } = CSSStyleSheet.prototype;
+  CSSStyleSheet.prototype.insertRule = function insertBatchedRule(rule, index) {
+    const insert = () => insertRule.call(this, rule, index);
+    return this.ownerNode?.id === TRANSITION_SHEET_ID ? queueMicrotask(insert) : insert();
+  };
+}
+
 /** A phone puts the cursor at the end of a field that code focuses, and scrolls nothing. */
 function emulateFocus() {
   const { focus } = HTMLElement.prototype;
@@ -96,6 +109,7 @@ function emulateSystemFontSize() {
 export function emulatePhoneBehavior() {
   emulateBackButton();
   emulateLayoutEvents();
+  batchLayoutTransitions();
   emulateFocus();
   cancelPressOnDrag();
   emulateSystemFontSize();
