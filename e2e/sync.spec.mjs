@@ -52,6 +52,20 @@ test('saving a task that was deleted elsewhere brings it back', async ({
   await otherDevice.expectTasks(['Oat milk', 'Eggs']);
 });
 
+test('an open archive menu keeps its task when another one arrives', async ({
+  devices: { phone, otherDevice },
+}) => {
+  await phone.selectRowAction('Milk', 'Archive');
+  await otherDevice.pressButton('Archive');
+  await otherDevice.openRowMenu('Milk');
+  await phone.selectRowAction('Eggs', 'Archive');
+  await expect(otherDevice.archivedTasks).toHaveCount(2);
+
+  await otherDevice.selectMenuItem('Restore');
+
+  await phone.expectTasks(['Milk']);
+});
+
 test('Settings counts the unsent changes while offline', async ({ openFirstList }) => {
   const device = await openFirstList(OUTLINES);
   await device.setOffline(true);

@@ -11,11 +11,12 @@ export function OverflowMenu({
   size = 20,
   color = 'outline',
 }) {
-  const [isOpen, setIsOpen] = useState(false);
+  // An open menu keeps the items that it was opened with, even if its row now shows another task.
+  const [openItems, setOpenItems] = useState(null);
 
   function openMenu() {
     Keyboard.dismiss();
-    setIsOpen(true);
+    setOpenItems(items);
   }
 
   return (
@@ -25,11 +26,13 @@ export function OverflowMenu({
         size={size}
         color={color}
         label={label}
-        aria-expanded={isOpen}
+        aria-expanded={openItems !== null}
         onPress={openMenu}
       />
       {/* Mounted only while open: the library keeps a hidden menu's Modal, and iOS shows only one. */}
-      {isOpen && <MenuPopup label={label} items={items} onClose={() => setIsOpen(false)} />}
+      {openItems && (
+        <MenuPopup label={label} items={openItems} onClose={() => setOpenItems(null)} />
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { deburr } from 'es-toolkit/string';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
@@ -48,13 +49,15 @@ export function searchTasks(tasks, query) {
   );
 }
 
+const normalizeGrapheme = memoize(normalizeSearchText);
+
 /** Splits `text` into `[{ text, isMatch }]` runs of whole graphemes, for highlighting `query`. */
 export function splitByMatches(text, query) {
   const terms = getSearchTerms(query);
   if (terms.length === 0) return [{ text, isMatch: false }];
 
   const graphemes = [...splitGraphemes(text)];
-  const normalizedGraphemes = graphemes.map(normalizeSearchText);
+  const normalizedGraphemes = graphemes.map((grapheme) => normalizeGrapheme(grapheme));
   const searchText = normalizedGraphemes.join('');
   const graphemeIndexByOffset = normalizedGraphemes.flatMap((normalizedGrapheme, index) =>
     Array(normalizedGrapheme.length).fill(index),

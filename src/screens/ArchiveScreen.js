@@ -1,6 +1,6 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { ArchivedTaskRow } from '../components/ArchivedTaskRow';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { ArchivedTaskList } from '../components/ArchivedTaskList';
 import { EmptyState } from '../components/EmptyState';
 import { FirstPullState } from '../components/FirstPullState';
 import { IconButton } from '../components/IconButton';
@@ -9,28 +9,16 @@ import { TextField } from '../components/TextField';
 import { formatCount, formatNumber } from '../helpers/formatting';
 import { searchTasks } from '../helpers/search';
 import { useTheme } from '../hooks/contexts';
-import { useListBottomPadding } from '../hooks/useLayout';
 import { useArchive } from '../hooks/useRows';
 import { useIsFirstPullPending } from '../hooks/useSyncStatus';
 
 export function ArchiveScreen({ onBack }) {
   const { tw } = useTheme();
-  const paddingBottom = useListBottomPadding();
   const isFirstPullPending = useIsFirstPullPending();
   const tasks = useArchive();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery).trim();
   const matches = useMemo(() => searchTasks(tasks, query), [tasks, query]);
-  const renderRow = useCallback(
-    ({ item }) => <ArchivedTaskRow task={item} query={query} />,
-    [query],
-  );
-
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
 
   function renderEmptyState() {
     if (query) return <EmptyState icon="search-outline" message="No archived tasks match." />;
@@ -76,18 +64,7 @@ export function ArchiveScreen({ onBack }) {
           onChangeText={setTypedQuery}
         />
       </View>
-      <FlatList
-        ref={listRef}
-        strictMode
-        data={matches}
-        renderItem={renderRow}
-        initialNumToRender={12}
-        windowSize={3}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
-        ListEmptyComponent={renderEmptyState()}
-      />
+      <ArchivedTaskList tasks={matches} query={query} emptyState={renderEmptyState()} />
     </Screen>
   );
 }
