@@ -1,6 +1,6 @@
 import { AppError, ErrorCode } from '../../src/helpers/errors';
 
-export function createUnreachableError() {
+function createUnreachableError() {
   return new AppError(ErrorCode.UNREACHABLE, 'The server could not be reached.');
 }
 

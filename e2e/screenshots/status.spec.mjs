@@ -78,7 +78,7 @@ captureStates('device failures', async ({ openDevice, capture }) => {
   await device.deleteList('Today');
   await capture(device, 'storage-full');
 
-  await device.page.evaluate(breakMethod, ['String', 'normalize']);
+  await device.page.evaluate(breakMethod, ['Date', 'getDate']);
   await device.pressButton('Archive');
   await device.getButton('Restart').waitFor();
   await capture(device, 'unexpected-error');
