@@ -98,3 +98,13 @@ test('Uncheck all appends the completed tasks in their earlier order', async ({
 
   await device.expectTasks(['Passport', 'Socks', 'Charger']);
 });
+
+test('in landscape a menu opens wholly on the screen', async ({ openFirstList }) => {
+  const device = await openFirstList(OUTLINES, { viewport: { width: 800, height: 360 } });
+
+  await device.openRowMenu('A');
+  await device.waitForMenu();
+
+  await expect(device.page.getByRole('menuitem').first()).toBeInViewport({ ratio: 1 });
+  await expect(device.page.getByRole('menuitem').last()).toBeInViewport({ ratio: 1 });
+});

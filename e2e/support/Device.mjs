@@ -110,9 +110,13 @@ export class Device {
     return this.page.getByRole('button', { name: /^List actions for/ }).click();
   }
 
+  /** The menu fades in while it grows, and it is still moving until it is opaque. */
+  waitForMenu() {
+    return expect(this.page.getByRole('menu').locator('../..')).toHaveCSS('opacity', '1');
+  }
+
   async selectMenuItem(name) {
-    // The menu fades in while it grows, and it is still moving until it is opaque.
-    await expect(this.page.getByRole('menu').locator('../..')).toHaveCSS('opacity', '1');
+    await this.waitForMenu();
     await this.page.getByRole('menuitem', { name, exact: true }).click();
   }
 

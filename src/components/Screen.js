@@ -41,7 +41,7 @@ export function Screen({
               </AppText>
             )}
             {isCompact && subtitle && (
-              <AppText variant="caption" color="textMuted" numberOfLines={1} maxScale={1.2}>
+              <AppText variant="caption" color="textMuted" maxScale={1.2} style={tw`shrink-0`}>
                 {subtitle}
               </AppText>
             )}

@@ -1,11 +1,14 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { formatCount } from '../helpers/formatting';
 import { OFFLINE_STATUS_MESSAGE } from '../helpers/messages';
 import { useSession, useTheme } from '../hooks/contexts';
+import { useIsHeightCompact } from '../hooks/useLayout';
 import { useHasSaveError, useIsFirstPullPending, useSyncField } from '../hooks/useSyncStatus';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_WIDTH_BESIDE_TITLE = 600;
 
 const PILLS = {
   saveError: { icon: 'alert-circle-outline', label: 'Can’t save – free up storage' },
@@ -21,6 +24,9 @@ export function SyncPill({ onOpenSettings }) {
   const status = useSyncField('status');
   const pulledRowCount = useSyncField('pulledRowCount');
   const isFirstPullPending = useIsFirstPullPending();
+  const { width } = useWindowDimensions();
+  // A compact top bar also holds the title, which leaves a narrow one room only for the icon.
+  const isIconOnly = useIsHeightCompact() && width < MIN_WIDTH_BESIDE_TITLE;
   const pillName = useHasSaveError() ? 'saveError' : status;
 
   const progressPill = isFirstPullPending &&
@@ -35,17 +41,20 @@ export function SyncPill({ onOpenSettings }) {
   const { icon, label, color = 'warning' } = pill;
   return (
     <Touchable
+      aria-label={label}
       aria-live="polite"
-      style={tw`shrink justify-center`}
+      style={tw`shrink items-start justify-center`}
       onPress={pillName === 'signInRequired' ? startReauthentication : onOpenSettings}
     >
       <View
-        style={tw`min-h-7.5 flex-row items-center gap-1.5 rounded-2xl bg-${color}Soft px-2.5 py-0.5`}
+        style={tw`min-h-7.5 max-w-full flex-row items-center gap-1.5 rounded-2xl bg-${color}Soft px-2.5 py-0.5`}
       >
         <Icon name={icon} size={16} color={color} />
-        <AppText variant="pill" color={color} style={tw`shrink`}>
-          {label}
-        </AppText>
+        {!isIconOnly && (
+          <AppText variant="pill" color={color} style={tw`shrink`}>
+            {label}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
