@@ -200,13 +200,15 @@ export function describeRemoteContract(signIn) {
     });
 
     test('reports nothing after it is stopped', async () => {
+      await writeTasks(createTask());
       const stoppedEvents = listen(null);
       stopListening();
       const events = listen(null);
+      await waitUntil(() => events.rows.length > 0, WAIT_OPTIONS);
 
       await writeTasks(createTask());
 
-      await waitUntil(() => events.rows.length > 0, WAIT_OPTIONS);
+      await waitUntil(() => events.rows.length > 1, WAIT_OPTIONS);
       expect(stoppedEvents).toEqual({ rows: [], errors: [] });
     });
   });

@@ -5,6 +5,7 @@ import { createFakeNetwork } from '../../support/fakeNetwork';
 import { startDevice } from '../../support/testDevice';
 import { describeTwoDeviceScenarios } from '../../support/twoDeviceScenarios';
 import { createDevice, createEmail, disposeDevices, signIn } from '../services/devices';
+import { createListenerLock } from './listenerLock';
 
 const WAIT_OPTIONS = { timeoutMs: 30_000, timeoutMessage: 'The condition was not met.' };
 
@@ -25,11 +26,11 @@ function routeThroughNetwork(remote, network) {
   };
 }
 
-async function startEmulatorDevice(email) {
+async function startEmulatorDevice(email, applyLock) {
   const firebase = createDevice({ email });
   await signIn(firebase, 'google');
   const network = createFakeNetwork();
-  const createRemote = (uid) => routeThroughNetwork(firebase.createRemote(uid), network);
+  const createRemote = (uid) => routeThroughNetwork(applyLock(firebase.createRemote(uid)), network);
   const device = await startDevice({ network }, { auth: firebase.auth, createRemote });
   await waitUntil(() => device.store, WAIT_OPTIONS);
   return device;
@@ -51,7 +52,11 @@ describe('on the emulators', () => {
   describeTwoDeviceScenarios({
     async startDevices() {
       const email = createEmail();
-      devices = [await startEmulatorDevice(email), await startEmulatorDevice(email)];
+      const applyLock = createListenerLock();
+      devices = [
+        await startEmulatorDevice(email, applyLock),
+        await startEmulatorDevice(email, applyLock),
+      ];
       return devices;
     },
     waitUntil: (condition) => waitUntil(condition, WAIT_OPTIONS),
