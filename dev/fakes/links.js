@@ -1,10 +1,5 @@
-/** Treats a page load of `/add?…` as a cold start with `nextmost://add?…`. */
-export function createFakeLinks() {
-  const { pathname, search } = window.location;
-  const initialUrl = pathname === '/' ? null : `nextmost:/${pathname}${search}`;
-  // A reload is a cold start without a link.
-  window.history.replaceState(null, '', '/');
-
+/** Returns the links service of a cold start with `initialUrl`. `openLink` delivers a later link. */
+export function createFakeLinks(initialUrl) {
   const listeners = new Set();
   return {
     getInitialUrl: async () => initialUrl,

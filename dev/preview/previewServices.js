@@ -9,6 +9,14 @@ import { emulatePhoneBehavior } from './phoneBehavior';
 import './preview.css';
 import { createIndexedDbStorage } from './storage';
 
+/** Treats a page load of `/add?…` as a cold start with `nextmost://add?…`. */
+function takeInitialUrl() {
+  const { pathname, search } = window.location;
+  // A reload is a cold start without a link.
+  window.history.replaceState(null, '', '/');
+  return pathname === '/' ? null : `nextmost:/${pathname}${search}`;
+}
+
 /**
  * Returns the services for the browser preview, and exposes the fakes as `window.nextmost`:
  *
@@ -20,7 +28,7 @@ import { createIndexedDbStorage } from './storage';
 export function createPreviewServices() {
   emulatePhoneBehavior();
 
-  const { openLink, ...links } = createFakeLinks();
+  const { openLink, ...links } = createFakeLinks(takeInitialUrl());
   const controls = { ...window.nextmost, openLink, sharedItems: [] };
   window.nextmost = controls;
 

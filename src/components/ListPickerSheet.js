@@ -1,9 +1,9 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isolateDirection } from '../helpers/formatting';
 import { useTheme } from '../hooks/contexts';
+import { useSheetBottomPadding } from '../hooks/useLayout';
 import { useOpenOverlay } from '../hooks/useOverlays';
 import { useLists } from '../hooks/useRows';
 import { useSheet } from '../hooks/useSheet';
@@ -21,7 +21,7 @@ import { Touchable } from './Touchable';
  */
 export function ListPickerSheet({ title, text, currentListId, onPick, onClose }) {
   const { tw } = useTheme();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useSheetBottomPadding();
   const openOverlay = useOpenOverlay();
   const sheet = useSheet(onClose);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -72,7 +72,7 @@ export function ListPickerSheet({ title, text, currentListId, onPick, onClose })
         initialNumToRender={16}
         ListHeaderComponent={header}
         stickyHeaderIndices={[0]}
-        contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+        contentContainerStyle={{ paddingBottom }}
         renderItem={({ item }) => <ListPickerRow list={item} onPress={() => pickList(item)} />}
       />
     </Sheet>

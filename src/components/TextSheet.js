@@ -1,10 +1,9 @@
 import { BottomSheetTextInput, BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isBlankText, isTextTooLong, isValidText } from '../helpers/validation';
 import { useTheme } from '../hooks/contexts';
-import { useAvailableHeight } from '../hooks/useLayout';
+import { useAvailableHeight, useSheetBottomPadding } from '../hooks/useLayout';
 import { useOpenOverlay } from '../hooks/useOverlays';
 import { useSheet } from '../hooks/useSheet';
 import { AppText } from './AppText';
@@ -32,7 +31,7 @@ export function TextSheet({
   ...fieldProps
 }) {
   const { tw } = useTheme();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useSheetBottomPadding();
   const maxFieldHeight = Math.max(48, useAvailableHeight() * 0.4);
   const openOverlay = useOpenOverlay();
   const sheet = useSheet(onClose);
@@ -83,7 +82,7 @@ export function TextSheet({
       label={title}
       onDismiss={isChanged && !isBlankText(text) ? confirmDiscard : undefined}
     >
-      <BottomSheetView style={{ paddingBottom: insets.bottom + 16 }}>
+      <BottomSheetView style={{ paddingBottom }}>
         <View style={tw`-mt-1.5 mb-1.5 flex-row items-center px-1`}>
           <TextButton
             label="Cancel"

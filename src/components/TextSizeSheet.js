@@ -1,7 +1,7 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../hooks/contexts';
+import { useSheetBottomPadding } from '../hooks/useLayout';
 import { useDeviceField } from '../hooks/useSessionState';
 import { useSheet } from '../hooks/useSheet';
 import { TEXT_SIZES } from '../theme';
@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 
 export function TextSizeSheet({ onClose }) {
   const { tw } = useTheme();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useSheetBottomPadding();
   const sheet = useSheet(onClose);
   const [textSize, setTextSize] = useDeviceField('textSize');
 
@@ -23,7 +23,7 @@ export function TextSizeSheet({ onClose }) {
 
   return (
     <Sheet controller={sheet} label="Text size">
-      <BottomSheetView style={{ paddingBottom: insets.bottom + 16 }}>
+      <BottomSheetView style={{ paddingBottom }}>
         <AppText role="heading" variant="heading" style={tw`px-5 pb-2 pt-1`}>
           Text size
         </AppText>

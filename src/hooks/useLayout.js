@@ -43,3 +43,8 @@ export function useIsHeightCompact() {
 export function useListBottomPadding() {
   return useSafeAreaInsets().bottom + 96 + 64 * useTheme().textScale;
 }
+
+/** Returns the padding that keeps a sheet's content clear of the home bar. */
+export function useSheetBottomPadding() {
+  return useSafeAreaInsets().bottom + 16;
+}

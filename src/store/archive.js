@@ -1,3 +1,4 @@
+import { insertRows } from '../helpers/insertRows';
 import { compareByArchival } from '../helpers/ordering';
 import { toArchivedOrphan } from '../helpers/taskTransitions';
 
@@ -6,6 +7,5 @@ export function getArchive(store) {
   const orphans = store
     .getOrphanTasks()
     .map((task) => toArchivedOrphan(task, store.getList(task.listId)));
-  const archivedTasks = store.getArchivedTasks();
-  return orphans.length > 0 ? archivedTasks.concat(orphans).sort(compareByArchival) : archivedTasks;
+  return insertRows(store.getArchivedTasks(), orphans, compareByArchival);
 }

@@ -20,7 +20,7 @@ setLogLevel('silent');
  * Each call creates its own Firestore instance, because on React Native an existing one does not
  * notice a reconnection and backs off for a minute or more. An app has one listener at a time.
  */
-export function startListener({ app, firestoreSettings, session, uid, since, onRows, onError }) {
+export function startListener({ app, firestoreSettings, authGuard, uid, since, onRows, onError }) {
   const firestore = initializeFirestore(app, firestoreSettings);
   const filters = since === null ? [] : [where('syncedAt', '>=', Timestamp.fromMillis(since))];
   let isStopped = false;
@@ -49,7 +49,7 @@ export function startListener({ app, firestoreSettings, session, uid, since, onR
     });
   }
 
-  session.runRequest(listenUntilError).catch((error) => {
+  authGuard.runRequest(listenUntilError).catch((error) => {
     if (isStopped) return;
     stop();
     onError(error);

@@ -21,7 +21,7 @@ import { ErrorCode } from '../../helpers/errors';
 import { translateWriteError } from './errorTranslation';
 import { startListener } from './listener';
 import { toRow } from './rows';
-import { createSession } from './session';
+import { createAuthGuard } from './authGuard';
 
 // Large enough for a first pull of few round trips, small enough for 15 s on a slow connection.
 const PAGE_ROW_COUNT = 500;
@@ -82,23 +82,23 @@ export function createRemoteFactory({ firebaseAuth, firestoreSettings = {} }) {
   const firestore = initializeFirestore(app, firestoreSettings);
 
   return function createRemote(uid) {
-    const session = createSession(firebaseAuth, uid);
+    const authGuard = createAuthGuard(firebaseAuth, uid);
     const userDocument = doc(firestore, 'users', uid);
 
     return {
       async fetchServerTime() {
         try {
-          return await session.runRequest(() => fetchServerTime(userDocument));
+          return await authGuard.runRequest(() => fetchServerTime(userDocument));
         } catch (error) {
           // An ID token outlives its account by up to an hour. Only a refresh reveals a deletion.
-          if (error.code === ErrorCode.PERMISSION_DENIED) await session.refreshToken();
+          if (error.code === ErrorCode.PERMISSION_DENIED) await authGuard.refreshToken();
           throw error;
         }
       },
-      fetchRows: (table, page) => session.runRequest(() => fetchRows(userDocument, table, page)),
+      fetchRows: (table, page) => authGuard.runRequest(() => fetchRows(userDocument, table, page)),
       writeRows: (entries) =>
-        session.runRequest(() => writeRows(userDocument, entries), translateWriteError),
-      listen: (options) => startListener({ app, firestoreSettings, session, uid, ...options }),
+        authGuard.runRequest(() => writeRows(userDocument, entries), translateWriteError),
+      listen: (options) => startListener({ app, firestoreSettings, authGuard, uid, ...options }),
     };
   };
 }

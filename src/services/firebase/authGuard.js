@@ -2,7 +2,7 @@ import { ErrorCode } from '../../helpers/errors';
 import { createServiceError, translateError } from './errorTranslation';
 
 /** Guards requests for `uid`, so that one account's rows never travel under another's token. */
-export function createSession(firebaseAuth, uid) {
+export function createAuthGuard(firebaseAuth, uid) {
   const isCurrent = () => firebaseAuth.currentUser?.uid === uid;
 
   async function assertCurrent() {
